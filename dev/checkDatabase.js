@@ -1,0 +1,4 @@
+import { exitUnlessDatabaseAnswers } from './database/connectionCheck.js';
+import { getDatabaseUrl } from './database/databaseUrl.js';
+
+await exitUnlessDatabaseAnswers(getDatabaseUrl());

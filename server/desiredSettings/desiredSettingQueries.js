@@ -1,0 +1,65 @@
+import { queryRows } from '../database/query.js';
+
+/** @returns {Promise<import('@inglenook/domain/desiredSettings').DesiredSetting[]>} */
+export function listDesiredSettings(database, siteIds) {
+  return queryRows(
+    database,
+    `SELECT device_id, field, value, source, absence_id, slot_key, apply_at, status, pending_since,
+            resolved_at, attempt_count, next_attempt_at, is_command_required, deviated_at,
+            reapply_until,
+            (
+              SELECT json_build_object('id', id, 'value', value, 'source', source, 'status', status)
+              FROM commands
+              WHERE id = command_id
+            ) AS command
+     FROM desired_settings
+     JOIN devices ON devices.id = device_id
+     WHERE site_id = ANY ($1)`,
+    [siteIds],
+  );
+}
+
+export async function upsertDesiredSettings(database, desiredSettings) {
+  await queryRows(
+    database,
+    `INSERT INTO desired_settings (
+       device_id, field, value, source, absence_id, slot_key, apply_at, status, pending_since,
+       resolved_at, command_id, attempt_count, next_attempt_at, is_command_required, deviated_at,
+       reapply_until
+     )
+     SELECT "deviceId", field, value, source, "absenceId", "slotKey", "applyAt", status,
+            "pendingSince", "resolvedAt", (command ->> 'id')::uuid, "attemptCount", "nextAttemptAt",
+            "isCommandRequired", "deviatedAt", "reapplyUntil"
+     FROM jsonb_to_recordset($1) AS desired (
+       "deviceId" uuid, field text, value text, source text, "absenceId" uuid, "slotKey" text,
+       "applyAt" timestamptz, status text, "pendingSince" timestamptz, "resolvedAt" timestamptz,
+       command jsonb, "attemptCount" integer, "nextAttemptAt" timestamptz,
+       "isCommandRequired" boolean, "deviatedAt" timestamptz, "reapplyUntil" timestamptz
+     )
+     ON CONFLICT (device_id, field) DO UPDATE
+     SET value = excluded.value,
+         source = excluded.source,
+         absence_id = excluded.absence_id,
+         slot_key = excluded.slot_key,
+         apply_at = excluded.apply_at,
+         status = excluded.status,
+         pending_since = excluded.pending_since,
+         resolved_at = excluded.resolved_at,
+         command_id = excluded.command_id,
+         attempt_count = excluded.attempt_count,
+         next_attempt_at = excluded.next_attempt_at,
+         is_command_required = excluded.is_command_required,
+         deviated_at = excluded.deviated_at,
+         reapply_until = excluded.reapply_until`,
+    [JSON.stringify(desiredSettings)],
+  );
+}
+
+export async function deleteDesiredSettings(database, desiredSettings) {
+  await queryRows(
+    database,
+    `DELETE FROM desired_settings
+     WHERE (device_id, field) IN (SELECT * FROM unnest($1::uuid[], $2::text[]))`,
+    [desiredSettings.map(({ deviceId }) => deviceId), desiredSettings.map(({ field }) => field)],
+  );
+}

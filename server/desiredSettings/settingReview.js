@@ -1,0 +1,72 @@
+import { isSettingApplied } from '@inglenook/domain/commands';
+import { isUnconfirmedRestore } from '@inglenook/domain/desiredSettings';
+import { DAY_MS } from '@inglenook/domain/durations';
+import { monitorSetting } from './settingMonitoring.js';
+import { confirmSetting, overrideSetting, reopenSetting, scheduleRetry } from './settingStatus.js';
+
+/** How long a closed absence reports what is unconfirmed. Retries go on after it. */
+export const REPORTING_PERIOD_MS = 7 * DAY_MS;
+
+function reviewCommandResult(desired, now) {
+  const { status } = desired.command;
+  if (status === 'pending') return desired;
+
+  // A failed command did not reach the device, so an older one may still be the last that it applies.
+  const reviewed = status === 'failed' ? desired : { ...desired, isCommandRequired: false };
+  return status === 'acked' ? confirmSetting(reviewed, now) : scheduleRetry(reviewed, now);
+}
+
+/**
+ * Applies the result of the reconciler's command, or gives way to the user's.
+ *
+ * @param {import('@inglenook/domain/desiredSettings').DesiredSetting} desired
+ * @param {Date} now
+ */
+export function reviewCommand(desired, now) {
+  const { command } = desired;
+  if (command === null) return desired;
+  if (command.source === 'reconciler') return reviewCommandResult(desired, now);
+
+  // The user's value takes the place of a restore, so that a lost command leaves no room cold.
+  const isRejoiningAbsence = desired.source === 'absenceStart' && command.value === desired.value;
+  if (!isUnconfirmedRestore(desired) && !isRejoiningAbsence) return overrideSetting(desired, now);
+  return reviewCommandResult({ ...reopenSetting(desired, now), value: command.value }, now);
+}
+
+/** Takes account of what the bridge applied while it could not reach the server. */
+function reviewAppliedSetting(desired, device, now) {
+  const applied = device.appliedSettings.find(({ field }) => field === desired.field);
+  if (!applied || applied.applyAt < desired.applyAt) return desired;
+
+  if (applied.value !== desired.value) {
+    return { ...reopenSetting(desired, now), applyAt: now, isCommandRequired: true };
+  }
+  const isProof = applied.isConfirmed && desired.status === 'pending';
+  return isProof ? confirmSetting(desired, applied.applyAt) : desired;
+}
+
+function reviewPendingSetting(desired, { device, bridge, now }) {
+  const { state, online } = device;
+  const isProof = online && !desired.isCommandRequired && state?.ts > desired.applyAt;
+  if (isProof && isSettingApplied(state, desired)) return confirmSetting(desired, now);
+  return device.isReconnected || bridge.isReconnected ? reopenSetting(desired, now) : desired;
+}
+
+function expireReport(desired, now) {
+  const isExpired = now - desired.pendingSince >= REPORTING_PERIOD_MS;
+  return isExpired && isUnconfirmedRestore(desired) ? { ...desired, absenceId: null } : desired;
+}
+
+/**
+ * Confirms or reopens a desired setting from what its device and bridge report.
+ *
+ * @param {import('@inglenook/domain/desiredSettings').DesiredSetting} desired
+ * @param {{ absence: object | null, device: object, bridge: object, now: Date }} reports
+ */
+export function reviewReports(desired, reports) {
+  if (desired.status === 'overridden') return monitorSetting(desired, reports);
+
+  const afterOutage = reviewAppliedSetting(desired, reports.device, reports.now);
+  if (afterOutage.status === 'confirmed') return monitorSetting(afterOutage, reports);
+  return expireReport(reviewPendingSetting(afterOutage, reports), reports.now);
+}

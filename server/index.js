@@ -1,0 +1,35 @@
+import { importCities } from './cities/cityImport.js';
+import { parseConfig } from './config.js';
+import { migrateDatabase } from './database/migrate.js';
+import { createPool } from './database/pool.js';
+import { createLogger } from './logger.js';
+import { createMailer } from './mail/mailer.js';
+import { startServer } from './startServer.js';
+
+async function runServer() {
+  const config = parseConfig(process.env);
+  const logger = createLogger(config.logLevel);
+  const pool = createPool(config.databaseUrl);
+  const mailer = createMailer(config);
+  const clock = { getNow: () => new Date() };
+
+  await migrateDatabase(config.databaseUrl, logger);
+  await importCities(pool);
+  const { url, stopServer } = await startServer({ config, pool, mailer, clock, logger });
+
+  const stopSignal = new Promise((resolve) => {
+    process.once('SIGINT', resolve);
+    process.once('SIGTERM', resolve);
+  });
+  logger.info({ url }, 'server listening');
+  logger.info({ signal: await stopSignal }, 'server stopping');
+  await stopServer();
+  await pool.end();
+}
+
+try {
+  await runServer();
+} catch (error) {
+  process.stderr.write(`${error.message || error.code}\n`);
+  process.exit(1);
+}
