@@ -1,0 +1,124 @@
+import { createAvailabilityChannels } from '../availability.js';
+import { createClimate } from './climate.js';
+import { chooseEnergySensors } from './energySensors.js';
+import { createPilotWire } from './pilotWire.js';
+import { chooseAirQualitySensors, chooseTemperatureSensors } from './sensors.js';
+import { createEmsVentilation, createFan } from './ventilation.js';
+import {
+  createEmsWaterHeater,
+  createSwitchedWaterHeater,
+  createWaterHeater,
+} from './waterHeater.js';
+
+/**
+ * @typedef {object} Appliance What discovery says about one Inglenook device. It holds no state.
+ * @property {string} localId
+ * @property {import('../discovery/entities.js').Entity} entity The controlling entity.
+ * @property {import('../discovery/entities.js').Entity[]} companions The other entities it uses.
+ * @property {string} name
+ * @property {string} kind
+ * @property {Record<string, import('../channels.js').Channel>} channels
+ * @property {string[]} modes The modes that can be set.
+ * @property {ModeRules} [modeRules]
+ * @property {import('./fanSpeeds.js').FanSpeeds} [fanSpeeds]
+ */
+
+/**
+ * @typedef {object} ModeRules Pure functions of an appliance and its state `{ values, memory }`.
+ * @property {Function} readMode Gives the mode that the device is in, or null.
+ * @property {Function} listModeWrites Gives the writes that enter a mode.
+ * @property {Function} listRestoreWrites Gives the writes that bring back a snapshot.
+ * @property {Function} [isEmulatedMode] Present where the bridge stores a setpoint for each mode.
+ */
+
+/** Each returns null for an entity that is not its own. */
+const APPLIANCE_FACTORIES = [
+  createClimate,
+  createWaterHeater,
+  createEmsWaterHeater,
+  createSwitchedWaterHeater,
+  createPilotWire,
+  createFan,
+  createEmsVentilation,
+];
+
+function hasTopic({ channels }) {
+  return Object.values(channels).some((channel) => channel.stateTopic || channel.commandTopic);
+}
+
+/** The temperature of a plug or a meter is that of its electronics. */
+function buildStandaloneSensors(entities) {
+  const isMetered = chooseEnergySensors(entities).length > 0;
+  const [sensor] = [
+    ...chooseAirQualitySensors(entities),
+    ...(isMetered ? [] : chooseTemperatureSensors(entities)),
+  ];
+  if (!sensor) return [];
+  return [
+    { localId: sensor.entity.groupId, entity: sensor.entity, kind: 'interface', channels: {} },
+  ];
+}
+
+/** `climate_l2` and `energy_l2` belong to the same endpoint of a device. */
+function getEndpoint({ objectId }) {
+  return objectId.split('_').at(-1);
+}
+
+/** A sensor goes to the appliance of its endpoint, else to the first, so none counts twice. */
+function chooseSensors(appliance, appliances, entities) {
+  const findOwner = (entity) =>
+    appliances.find((candidate) => getEndpoint(candidate.entity) === getEndpoint(entity));
+  const ownEntities = entities.filter(
+    (entity) => (findOwner(entity) ?? appliances[0]) === appliance,
+  );
+  const { temperature, sensorTempC } = appliance.channels;
+  return [
+    ...(temperature?.stateTopic || sensorTempC ? [] : chooseTemperatureSensors(ownEntities)),
+    ...chooseAirQualitySensors(ownEntities),
+    ...chooseEnergySensors(ownEntities),
+  ];
+}
+
+/** Zigbee2MQTT names a device after its address until the user renames it. */
+function getDeviceName({ name, model_id: modelId }) {
+  return modelId && /^0x[0-9a-f]{16}$/.test(name) ? `${modelId} ${name}` : name;
+}
+
+function getName({ id, config }, isOnlyAppliance) {
+  const deviceName = getDeviceName(config.device ?? {});
+  if (!deviceName) return config.name || id.split('/').slice(1).join(' ');
+  return isOnlyAppliance || !config.name ? deviceName : `${deviceName} ${config.name}`;
+}
+
+function completeAppliance(appliance, appliances, entities) {
+  const { entity, companions = [], channels } = appliance;
+  const sensors = chooseSensors(appliance, appliances, entities);
+  return {
+    localId: entity.id,
+    modes: [],
+    ...appliance,
+    name: getName(entity, appliances.length === 1),
+    companions: [...companions, ...sensors.map((sensor) => sensor.entity)],
+    channels: {
+      ...channels,
+      ...Object.fromEntries(sensors.map(({ channelName, channel }) => [channelName, channel])),
+      ...createAvailabilityChannels(entity.config),
+    },
+  };
+}
+
+/**
+ * @param {import('../discovery/entities.js').Entity[]} entities Of one physical device.
+ * @returns {Appliance[]} One for each controlling entity, else one for the device's room sensors.
+ */
+export function buildAppliances(entities) {
+  const controlledAppliances = entities
+    .flatMap((entity) =>
+      APPLIANCE_FACTORIES.map((createAppliance) => createAppliance(entity, entities)),
+    )
+    .filter((appliance) => appliance && hasTopic(appliance));
+  const appliances =
+    controlledAppliances.length > 0 ? controlledAppliances : buildStandaloneSensors(entities);
+  const sensorEntities = entities.filter(({ component }) => component === 'sensor');
+  return appliances.map((appliance) => completeAppliance(appliance, appliances, sensorEntities));
+}

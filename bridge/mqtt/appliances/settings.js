@@ -1,0 +1,99 @@
+import { listFanSpeeds, parseCommandValue } from '@inglenook/domain/commands';
+import { isSetpointAdjustable } from '@inglenook/domain/setpoints';
+import {
+  getFanSpeedRange,
+  listFanSpeedWrites,
+  readFanSpeed,
+  selectFanValues,
+} from './fanSpeeds.js';
+import { addSnapshot, createSnapshot, findSnapshot, markSnapshotStale } from './modeMemory.js';
+import {
+  convertToDeviceSetpoint,
+  createSetpointWrite,
+  getOwnSetpointRange,
+  getSetpointChannelName,
+} from './temperatures.js';
+import { areWritesReported } from './writes.js';
+
+/**
+ * @typedef {object} Plan
+ * @property {import('./writes.js').Write[]} writes
+ * @property {import('./modeMemory.js').ModeMemory} memory To save before the writes are sent.
+ * @property {(values: object) => boolean} isConfirmed
+ */
+
+function createPlan(writes, memory) {
+  return { writes, memory, isConfirmed: (values) => areWritesReported(writes, values) };
+}
+
+function planSetpoint(appliance, { mode, values, memory }, setpointC) {
+  if (!getOwnSetpointRange(appliance) || Number.isNaN(setpointC)) return null;
+  const setpoint = convertToDeviceSetpoint(appliance, values, setpointC);
+  const channelName = getSetpointChannelName(appliance, values.mode);
+  const writes = [createSetpointWrite(appliance, values, setpoint, channelName)];
+  if (!isSetpointAdjustable(mode)) return createPlan(writes, memory);
+
+  // A snapshot that is left from a lost command would bring back the setpoint replaced here.
+  const nextMemory = markSnapshotStale(markSnapshotStale(memory, 'frostProtection'), 'off');
+  const isStored = appliance.modeRules.isEmulatedMode?.(appliance, mode);
+  return createPlan(
+    writes,
+    isStored ? { ...nextMemory, pendingSetpoint: { mode, writes } } : nextMemory,
+  );
+}
+
+function planFanSpeed(appliance, state, speed) {
+  const { fanSpeeds } = appliance;
+  if (!fanSpeeds || !listFanSpeeds(getFanSpeedRange(fanSpeeds)).includes(speed)) return null;
+  const memory = { ...state.memory, fanValues: selectFanValues(appliance, state, speed) };
+  return {
+    writes: listFanSpeedWrites(appliance, { ...state, memory }, speed),
+    memory,
+    isConfirmed: (reportedValues) => readFanSpeed(appliance, reportedValues) === speed,
+  };
+}
+
+/** Keeps the setpoint of the mode being left, unless it may still be that of an earlier mode. */
+function addCurrentSetpoint(appliance, { mode, values, memory }) {
+  const setpoint = values[getSetpointChannelName(appliance, values.mode)];
+  const isSettled = memory.pendingMode?.mode !== mode && !memory.snapshots.frostProtection;
+  const hasSetpoint = mode && isSetpointAdjustable(mode) && getOwnSetpointRange(appliance);
+  if (!isSettled || !hasSetpoint || !Number.isFinite(setpoint)) return memory.setpoints;
+  return { ...memory.setpoints, [mode]: setpoint };
+}
+
+function listWrites(appliance, state, mode) {
+  const { memory } = state;
+  const { listModeWrites, listRestoreWrites } = appliance.modeRules;
+  // A repeated restore sends the same raw values again, not the default ones of its mode.
+  const isRepeated = mode === state.mode && mode === memory.mode && isSetpointAdjustable(mode);
+  const snapshot = findSnapshot(memory, mode) ?? (isRepeated ? createSnapshot(state) : null);
+  return snapshot
+    ? listRestoreWrites(appliance, state, snapshot)
+    : listModeWrites(appliance, state, mode);
+}
+
+function planMode(appliance, state, mode) {
+  if (!appliance.modes.includes(mode)) return null;
+  const memory = { ...state.memory, setpoints: addCurrentSetpoint(appliance, state) };
+  const writes = listWrites(appliance, { ...state, memory }, mode);
+  if (writes.length === 0) return null;
+  return createPlan(writes, {
+    ...memory,
+    snapshots: addSnapshot(state, mode),
+    pendingMode: { mode, writes },
+  });
+}
+
+const PLANNERS_BY_FIELD = { setpointC: planSetpoint, mode: planMode, fanSpeed: planFanSpeed };
+
+/**
+ * @param {import('./appliances.js').Appliance} appliance
+ * @param {{ values: object, memory: import('./modeMemory.js').ModeMemory }} state
+ * @param {{ field: string, value: string }} setting
+ * @returns {Plan|null} Null when the appliance cannot take the value.
+ */
+export function planSetting(appliance, state, { field, value }) {
+  const mode = appliance.modeRules?.readMode(appliance, state) ?? null;
+  return PLANNERS_BY_FIELD[field](appliance, { ...state, mode }, parseCommandValue(field, value));
+}

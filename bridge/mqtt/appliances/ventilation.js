@@ -1,0 +1,93 @@
+import { MAX_FAN_SPEED } from '@inglenook/domain/devices';
+import {
+  createChoiceChannel,
+  createCommandMessage,
+  createNumberChannel,
+  createSelectChannel,
+  createSwitchChannel,
+  findOption,
+  getPrefixedTopics,
+} from '../channels.js';
+import { createNamedSpeeds, selectLevels } from './fanSpeeds.js';
+import { listSwitchWrites } from './writes.js';
+
+/** A fan that is switched off keeps reporting its last preset. */
+function readMode({ autoOption }, { values }) {
+  return autoOption && values.mode === autoOption && values.fanPower !== false ? 'auto' : null;
+}
+
+function listAutoWrites({ autoOption }, { values }) {
+  return [...listSwitchWrites(values, 'fanPower', true), { channel: 'mode', value: autoOption }];
+}
+
+/** @type {import('./appliances.js').ModeRules} */
+const MODE_RULES = { readMode, listModeWrites: listAutoWrites, listRestoreWrites: listAutoWrites };
+
+/** The only mode of a ventilation unit is `auto`, in which it chooses its own speed. */
+function createVentilation(appliance) {
+  const modes = appliance.autoOption ? ['auto'] : [];
+  return { ...appliance, kind: 'ventilation', modes, modeRules: MODE_RULES };
+}
+
+/** A command template may turn several levels into one payload, such as `medium`. */
+function selectDistinctLevels(channel, levels, offValue) {
+  try {
+    const payloads = levels.map((level) => createCommandMessage(channel, offValue + level).payload);
+    return levels.filter((_level, index) => payloads.indexOf(payloads[index]) === index);
+  } catch {
+    // The command that uses the failing template reports its error.
+    return levels;
+  }
+}
+
+/** The "percentage" on the wire is a level between `speed_range_min` and `speed_range_max`. */
+function findPercentageControl(config) {
+  const offValue = (config.speed_range_min ?? 1) - 1;
+  const levelCount = Math.floor((config.speed_range_max ?? 100) - offValue);
+  if (!config.percentage_command_topic || levelCount < 1) return null;
+  const channel = createNumberChannel(getPrefixedTopics(config, 'percentage'));
+  const levels = selectDistinctLevels(channel, selectLevels(levelCount), offValue);
+  return { channel, fanSpeeds: { levels, offValue, canStop: true } };
+}
+
+function findPresetControl(channel) {
+  const fanSpeeds = createNamedSpeeds(channel.options);
+  return fanSpeeds ? { channel, fanSpeeds } : null;
+}
+
+/** @returns {import('./appliances.js').Appliance|null} For a `fan` entity. */
+export function createFan(entity) {
+  const { component, config } = entity;
+  if (component !== 'fan') return null;
+  const preset = createChoiceChannel(getPrefixedTopics(config, 'preset_mode'), config.preset_modes);
+  const speedControl = findPercentageControl(config) ?? findPresetControl(preset);
+  if (!speedControl && !config.command_topic) return null;
+
+  const { channel, fanSpeeds } = speedControl ?? { fanSpeeds: { levels: [1], canStop: false } };
+  // The off payload of a unit that must keep running selects another program.
+  const isAlwaysRunning = /auto|low/i.test(config.payload_off ?? '');
+  // Where one topic takes both power and speed, the speed alone starts and stops the fan.
+  const isPoweredBySpeed = fanSpeeds.canStop && channel.commandTopic === config.command_topic;
+  const hasPowerSwitch = Boolean(config.command_topic) && !isAlwaysRunning && !isPoweredBySpeed;
+
+  const channels = { mode: preset };
+  if (channel) channels.fanSpeed = channel;
+  if (hasPowerSwitch) channels.fanPower = createSwitchChannel(config);
+  const canStop = hasPowerSwitch || (fanSpeeds.canStop && !isAlwaysRunning);
+  const autoOption = findOption(preset.options, ['auto', 'smart']);
+  return createVentilation({ entity, channels, fanSpeeds: { ...fanSpeeds, canStop }, autoOption });
+}
+
+/**
+ * @returns {import('./appliances.js').Appliance|null} For EMS-ESP's ventilation `select`. Its options
+ *   are translated, but their order is fixed: automatic, off, then four levels.
+ */
+export function createEmsVentilation(entity) {
+  if (entity.component !== 'select' || !entity.objectId.endsWith('_ventmode')) return null;
+  const channel = createSelectChannel(entity.config);
+  const [autoOption, offValue, ...names] = channel.options.slice(0, 2 + MAX_FAN_SPEED);
+  if (names.length === 0) return null;
+  const channels = { fanSpeed: channel, mode: channel };
+  const fanSpeeds = { levels: selectLevels(names.length), names, offValue, canStop: true };
+  return createVentilation({ entity, channels, fanSpeeds, autoOption });
+}
