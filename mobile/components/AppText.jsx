@@ -1,0 +1,8 @@
+import { Text } from 'react-native';
+import { colors, typography } from '../theme';
+
+const AppText = ({ variant = 'body', color = colors.text, align, style, ...textProps }) => (
+  <Text style={[typography[variant], { color, textAlign: align }, style]} {...textProps} />
+);
+
+export default AppText;

@@ -1,0 +1,19 @@
+import { Pressable, StyleSheet } from 'react-native';
+import { opacities } from '../theme';
+
+/** The base of every control: a Pressable that dims while it is pressed or disabled. */
+const Touchable = ({ role = 'button', isDisabled = false, style, ...pressableProps }) => (
+  <Pressable
+    role={role}
+    disabled={isDisabled}
+    style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
+    {...pressableProps}
+  />
+);
+
+const styles = StyleSheet.create({
+  pressed: { opacity: opacities.pressed },
+  disabled: { opacity: opacities.disabled },
+});
+
+export default Touchable;

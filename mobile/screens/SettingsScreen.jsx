@@ -1,0 +1,53 @@
+import { LOCALES } from '@inglenook/domain/accounts';
+import { TEMPERATURE_UNITS } from '@inglenook/domain/temperatureUnits';
+import { useTranslation } from 'react-i18next';
+import GroupedList from '../components/GroupedList';
+import AllGuidesRow from '../components/guides/AllGuidesRow';
+import NotificationSettingsRow from '../components/notifications/NotificationSettingsRow';
+import Screen from '../components/Screen';
+import AccountCard from '../components/settings/AccountCard';
+import AccountChoiceRow from '../components/settings/AccountChoiceRow';
+import DeleteAccountRow from '../components/settings/DeleteAccountRow';
+import PasskeysRow from '../components/settings/PasskeysRow';
+import SignOutRow from '../components/settings/SignOutRow';
+import TitleHeader from '../components/TitleHeader';
+import CityRow from '../components/weather/CityRow';
+import { useSiteSection } from '../hooks/useSiteSection';
+
+const PREFERENCE_ROWS = [
+  <CityRow key="city" />,
+  <AccountChoiceRow
+    key="temperatureUnit"
+    icon="thermometer"
+    field="temperatureUnit"
+    values={TEMPERATURE_UNITS}
+  />,
+  <AccountChoiceRow key="locale" icon="translate" field="locale" values={LOCALES} />,
+  <NotificationSettingsRow key="notifications" />,
+];
+
+const ACCOUNT_ROWS = [
+  <PasskeysRow key="passkeys" />,
+  <SignOutRow key="signOut" />,
+  <DeleteAccountRow key="deleteAccount" />,
+];
+
+const SettingsScreen = () => {
+  const { t } = useTranslation('settings');
+  const siteSection = useSiteSection();
+
+  const sections = [
+    { key: 'preferences', title: t('sections.preferences'), data: PREFERENCE_ROWS },
+    siteSection,
+    { key: 'help', title: t('guides:help'), data: [<AllGuidesRow key="guides" />] },
+    { key: 'account', title: t('sections.account'), data: ACCOUNT_ROWS },
+  ];
+
+  return (
+    <Screen header={<TitleHeader title={t('title')} />} isScrollable={false} hasBottomBar>
+      <GroupedList sections={sections} renderRow={(row) => row} ListHeaderComponent={AccountCard} />
+    </Screen>
+  );
+};
+
+export default SettingsScreen;
