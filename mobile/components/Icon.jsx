@@ -1,4 +1,4 @@
-import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
+import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 import { colors } from '../theme';
 
 /** Decorative: the control or the text next to the icon carries the accessible name. */
