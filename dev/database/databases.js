@@ -39,8 +39,16 @@ export async function createTemporaryDatabase() {
   const databaseUrl = replaceDatabaseName(getDatabaseUrl(), databaseName);
   await ensureDatabase(databaseUrl);
 
+  // WITH (FORCE) fails during an autovacuum, whose worker only a superuser may terminate.
   async function dropDatabase() {
-    await queryMaintenanceDatabase(databaseUrl, `DROP DATABASE ${databaseName} WITH (FORCE)`);
+    await queryMaintenanceDatabase(
+      databaseUrl,
+      `SELECT pg_terminate_backend(pid)
+       FROM pg_stat_activity
+       WHERE datname = $1 AND usename = current_user`,
+      [databaseName],
+    );
+    await queryMaintenanceDatabase(databaseUrl, `DROP DATABASE ${databaseName}`);
   }
 
   return { databaseUrl, dropDatabase };
