@@ -139,7 +139,9 @@ export const SERVER_TO_BRIDGE_SCHEMAS = new Map(
     command: settingSchema.extend({ id: z.string() }),
     consumptionAck: z.object({ batchId: z.string() }),
     plannedSettings: z.object({
-      settings: z.array(plannedSettingSchema),
+      settings: z.array(
+        plannedSettingSchema.extend({ skipModes: createSubsetSchema(MODES).default([]) }),
+      ),
     }),
     startUpdate: z.object({ version: versionSchema, url: z.string() }),
     unpair: z.unknown(),

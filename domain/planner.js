@@ -34,6 +34,8 @@ import { planSchedules } from './plannerSchedules.js';
  * @property {Date} offlineApplyAt When a bridge that cannot reach the server applies it. An early
  *   start comes sooner there, because nothing can correct its estimate.
  * @property {boolean} isSkipped True for the current slot of a device that is cooling or off.
+ * @property {string[]} [skipModes] Present on a slot: the modes in which a bridge that cannot reach
+ *   the server leaves the device as it is.
  * @property {{ isFirstGuess: boolean }} [earlyStart] Present when `applyAt` is an estimate.
  */
 

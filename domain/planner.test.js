@@ -65,6 +65,25 @@ describe('a schedule', () => {
   }
 });
 
+describe('the skipModes of a transition', () => {
+  test('are the modes in which the device is cooling or off', () => {
+    const devices = [{ kind: 'heatPump', modes: ['comfort', 'eco', 'heat', 'cool', 'off'] }];
+
+    const { upcomingSettings } = planTestSite({ schedules, devices }, parseTime('06 12:00'));
+
+    assert.deepEqual(upcomingSettings[0].skipModes, ['cool', 'off']);
+  });
+
+  test('leave out off while a return from off is unconfirmed', () => {
+    const restore = { field: 'mode', value: 'eco', source: 'absenceReturn', status: 'pending' };
+    const devices = [{ state: { mode: 'off' }, desiredSettings: [restore] }];
+
+    const { upcomingSettings } = planTestSite({ schedules, devices }, parseTime('06 12:00'));
+
+    assert.deepEqual(upcomingSettings[0].skipModes, []);
+  });
+});
+
 describe('a schedule across DST', () => {
   function listFirstInstants(now) {
     const site = { timezone: 'Europe/Paris', schedules: [createDailySchedule({ '02:30': 'eco' })] };

@@ -32,6 +32,13 @@ function isSkippingSlots(site, device) {
   return !isFollowingSchedule(device, mode ?? null);
 }
 
+/** Slots are planned for a device that is off only when an absence has switched it off. */
+function listSkipModes(device) {
+  return device.modes.filter(
+    (mode) => !isFollowingSchedule(device, mode) && mode !== device.state?.mode,
+  );
+}
+
 function createSlotSetting(device, slot) {
   return {
     deviceId: device.id,
@@ -43,6 +50,7 @@ function createSlotSetting(device, slot) {
     applyAt: slot.startAt,
     offlineApplyAt: slot.startAt,
     isSkipped: false,
+    skipModes: listSkipModes(device),
   };
 }
 

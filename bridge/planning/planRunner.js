@@ -1,8 +1,9 @@
 import { getBackoffDelayMs } from '@inglenook/domain/backoff';
 import { isSettingApplied } from '@inglenook/domain/commands';
-import { MINUTE_MS } from '@inglenook/domain/durations';
+import { MINUTE_MS, SECOND_MS } from '@inglenook/domain/durations';
 
 const SERVER_TAKEOVER_DELAY_MS = MINUTE_MS;
+const FIRST_MODE_TIMEOUT_MS = 5 * SECOND_MS;
 const MAX_CONCURRENT_DEVICE_COUNT = 4;
 
 /**
@@ -14,12 +15,14 @@ const MAX_CONCURRENT_DEVICE_COUNT = 4;
  */
 export class PlanRunner {
   #options;
+  #firstModeDeadlineMs;
   #busyLocalIds = new Set();
   /** `{ reason, retryCount, retryAtMs }` by setting; `retryAtMs` is monotonic. */
   #failures = new WeakMap();
 
   constructor({ plan, connection, driver, clock, timings, logger }) {
     this.#options = { plan, connection, driver, clock, timings, logger };
+    this.#firstModeDeadlineMs = clock.getMonotonicMs() + FIRST_MODE_TIMEOUT_MS;
   }
 
   async handleServerContact() {
@@ -44,6 +47,8 @@ export class PlanRunner {
     for (const setting of plan.listDueSettings(clock.getNowMs())) {
       if (this.#isConfirmedLate(setting)) {
         tasks.push(plan.recordAttempt(setting, { isConfirmed: true }));
+      } else if (plan.isSkippedInMode(setting, this.#getMode(setting.localId))) {
+        tasks.push(plan.completeSettings([setting]));
       } else if (this.#canStartSetting(setting)) {
         tasks.push(this.#applySetting(setting));
       }
@@ -57,11 +62,22 @@ export class PlanRunner {
     return isSettingApplied(this.#options.driver.getReadings(setting.localId), setting);
   }
 
+  #getMode(localId) {
+    return this.#options.driver.getReadings(localId)?.mode ?? null;
+  }
+
+  /** Just after the bridge's start, a device may not have reported that it is off. */
+  #isAwaitingMode({ localId, skipModes }) {
+    const isStarting = this.#options.clock.getMonotonicMs() < this.#firstModeDeadlineMs;
+    return isStarting && skipModes.length > 0 && this.#getMode(localId) === null;
+  }
+
   #canStartSetting(setting) {
     const retryAtMs = this.#failures.get(setting)?.retryAtMs ?? 0;
     return (
       this.#busyLocalIds.size < MAX_CONCURRENT_DEVICE_COUNT &&
       !this.#busyLocalIds.has(setting.localId) &&
+      !this.#isAwaitingMode(setting) &&
       this.#options.clock.getMonotonicMs() >= retryAtMs
     );
   }

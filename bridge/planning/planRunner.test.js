@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { describe, test } from 'node:test';
 import { FakeClock } from '../testing/fakeClock.js';
 import { FakeDriver } from '../testing/fakeDriver.js';
 import { silentLogger as logger } from '../testing/silentLogger.js';
@@ -14,7 +14,7 @@ function parseTimeOfDay(timeOfDay) {
 
 function createSetting(timeOfDay, value, overrides) {
   const applyAt = parseTimeOfDay(timeOfDay);
-  return { localId: 'radiator', field: 'mode', value, applyAt, ...overrides };
+  return { localId: 'radiator', field: 'mode', value, applyAt, skipModes: [], ...overrides };
 }
 
 /** Starts at 09:00 with the server unreachable. */
@@ -208,4 +208,64 @@ test('stops reporting an applied setting once the server sends a new plan', asyn
   await fixture.plan.replaceSettings([]);
 
   assert.deepEqual(fixture.plan.listAttempts(), []);
+});
+
+describe('a setting with skipModes', () => {
+  const transition = createSetting('10:00', 'comfort', { skipModes: ['off'] });
+
+  async function startInMode(mode, settings = [transition]) {
+    const fixture = await startWithPlan(settings);
+    fixture.driver.reportReadings('radiator', { mode });
+    return fixture;
+  }
+
+  test('is not applied in one of those modes', async () => {
+    const fixture = await startInMode('off');
+
+    await runCheckAt(fixture, '10:00');
+
+    assert.deepEqual(listSentValues(fixture), []);
+  });
+
+  test('is applied in another mode', async () => {
+    const fixture = await startInMode('eco');
+
+    await runCheckAt(fixture, '10:00');
+
+    assert.deepEqual(listSentValues(fixture), ['comfort']);
+  });
+
+  test('stays skipped when the device is switched on again', async () => {
+    const fixture = await startInMode('off');
+    await runCheckAt(fixture, '10:00');
+
+    fixture.driver.reportReadings('radiator', { mode: 'eco' });
+    await runCheckAt(fixture, '11:00');
+
+    assert.deepEqual(listSentValues(fixture), []);
+  });
+
+  test('is applied in any mode when it replaces a missed setting that has none', async () => {
+    const fixture = await startInMode('off', [createSetting('09:30', 'eco'), transition]);
+
+    await runCheckAt(fixture, '10:00');
+
+    assert.deepEqual(listSentValues(fixture), ['comfort']);
+  });
+
+  test("waits for the device's mode just after the start", async () => {
+    const fixture = await startWithPlan([{ ...transition, applyAt: parseTimeOfDay('08:00') }]);
+
+    await runCheckAt(fixture, '09:00:04');
+
+    assert.deepEqual(listSentValues(fixture), []);
+  });
+
+  test('is applied without a mode 5 seconds after the start', async () => {
+    const fixture = await startWithPlan([{ ...transition, applyAt: parseTimeOfDay('08:00') }]);
+
+    await runCheckAt(fixture, '09:00:05');
+
+    assert.deepEqual(listSentValues(fixture), ['comfort']);
+  });
 });

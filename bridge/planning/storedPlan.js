@@ -2,7 +2,12 @@ import { DATA_FILE_NAMES } from '../dataFiles.js';
 import { StateFile } from '../stateFile.js';
 
 /**
- * @typedef {{ localId: string, field: string, value: string, applyAtMs: number }} PlannedSetting
+ * @typedef {object} PlannedSetting
+ * @property {string} localId
+ * @property {string} field
+ * @property {string} value
+ * @property {number} applyAtMs
+ * @property {string[]} skipModes A device in one of these modes is left as it is.
  */
 
 function getFieldKey({ localId, field }) {
@@ -47,7 +52,7 @@ export class StoredPlan {
    * A completed setting that the new list repeats stays completed. The attempts are dropped,
    * because the server plans only after it has read them.
    *
-   * @param {{ localId: string, field: string, value: string, applyAt: Date }[]} settings
+   * @param {object[]} settings Those of a `plannedSettings` message.
    */
   async replaceSettings(settings) {
     this.#settings = settings
@@ -79,6 +84,18 @@ export class StoredPlan {
     return [...latestSettings.values()];
   }
 
+  /**
+   * A setting takes the place of the uncompleted earlier ones of its device field, so it is skipped
+   * only if they would be too. Otherwise a power cut could lose the return from an absence.
+   */
+  isSkippedInMode(setting, mode) {
+    if (!setting.skipModes.includes(mode)) return false;
+    return this.#settings
+      .filter((other) => other.applyAtMs < setting.applyAtMs)
+      .filter((other) => getFieldKey(other) === getFieldKey(setting) && !this.#isCompleted(other))
+      .every((other) => other.skipModes.includes(mode));
+  }
+
   /** Completing a setting also completes the earlier ones of its device field. */
   async completeSettings(settings) {
     for (const setting of settings) this.#markCompleted(setting);
@@ -87,9 +104,9 @@ export class StoredPlan {
 
   /** Records that the bridge published `setting` by itself. A confirmed setting is completed. */
   async recordAttempt(setting, { isConfirmed }) {
-    const { applyAtMs, ...command } = setting;
-    const applyAt = new Date(applyAtMs).toISOString();
-    this.#progress.attempts[getFieldKey(setting)] = { ...command, applyAt, isConfirmed };
+    const { localId, field, value } = setting;
+    const applyAt = new Date(setting.applyAtMs).toISOString();
+    this.#progress.attempts[getFieldKey(setting)] = { localId, field, value, applyAt, isConfirmed };
     if (isConfirmed) this.#markCompleted(setting);
     await this.#progressFile.saveState(this.#progress);
   }

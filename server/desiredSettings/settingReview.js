@@ -1,11 +1,13 @@
 import { isSettingApplied } from '@inglenook/domain/commands';
 import { isUnconfirmedRestore } from '@inglenook/domain/desiredSettings';
-import { DAY_MS } from '@inglenook/domain/durations';
+import { DAY_MS, SECOND_MS } from '@inglenook/domain/durations';
+import { addMilliseconds } from '../dates.js';
 import { monitorSetting } from './settingMonitoring.js';
 import { confirmSetting, overrideSetting, reopenSetting, scheduleRetry } from './settingStatus.js';
 
 /** How long a closed absence reports what is unconfirmed. Retries go on after it. */
 export const REPORTING_PERIOD_MS = 7 * DAY_MS;
+const RECONNECTION_STATE_DELAY_MS = 2 * SECOND_MS;
 
 function reviewCommandResult(desired, now) {
   const { status } = desired.command;
@@ -45,11 +47,19 @@ function reviewAppliedSetting(desired, device, now) {
   return isProof ? confirmSetting(desired, applied.applyAt) : desired;
 }
 
+/** A missed transition waits for the states that follow a reconnection: the device may be off. */
+function retryAfterReconnection(desired, now) {
+  const isTransition = desired.source === 'schedule' && !isUnconfirmedRestore(desired);
+  const delayMs = isTransition && desired.pendingSince < now ? RECONNECTION_STATE_DELAY_MS : 0;
+  return { ...desired, nextAttemptAt: addMilliseconds(now, delayMs) };
+}
+
 function reviewPendingSetting(desired, { device, bridge, now }) {
   const { state, online } = device;
   const isProof = online && !desired.isCommandRequired && state?.ts > desired.applyAt;
   if (isProof && isSettingApplied(state, desired)) return confirmSetting(desired, now);
-  return device.isReconnected || bridge.isReconnected ? reopenSetting(desired, now) : desired;
+  const isReconnected = device.isReconnected || bridge.isReconnected;
+  return isReconnected ? retryAfterReconnection(desired, now) : desired;
 }
 
 function expireReport(desired, now) {

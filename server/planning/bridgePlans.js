@@ -16,11 +16,12 @@ function listBridgeSettings(bridge, devices, upcomingSettings) {
   const devicesById = keyBy(devices, (device) => device.id);
   return upcomingSettings
     .filter(({ deviceId }) => devicesById[deviceId].bridgeId === bridge.id)
-    .map(({ deviceId, field, value, offlineApplyAt }) => ({
+    .map(({ deviceId, field, value, offlineApplyAt, skipModes }) => ({
       localId: devicesById[deviceId].localId,
       field,
       value,
       applyAt: offlineApplyAt,
+      skipModes,
     }));
 }
 

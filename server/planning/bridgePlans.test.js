@@ -30,6 +30,15 @@ describe('plannedSettings', () => {
     });
   });
 
+  test('names the modes in which a transition is skipped', async () => {
+    const home = await createPlanningHome(server);
+
+    await home.saveDailySchedule({ '06:30': 'comfort' });
+
+    const { settings } = home.bridge.listPayloads('plannedSettings').at(-1);
+    assert.deepEqual(settings[0].skipModes, ['off']);
+  });
+
   test('follows a change of mode before the start', async () => {
     const { home } = await createHomeWithScheduledAbsence();
 

@@ -17,6 +17,14 @@ async function createScheduledHome(devices) {
   return home;
 }
 
+/** The radiator is offline at 06:30, and back at 07:00. */
+async function missTransition(home) {
+  await home.setDeviceOnline('radiator', false);
+  await home.advanceTo(6.5);
+  await home.advanceTo(7);
+  await home.setDeviceOnline('radiator', true);
+}
+
 describe('/rooms/:roomId/schedule', () => {
   async function createEmptyRoom() {
     const home = await createPlanningHome(server, []);
@@ -93,6 +101,15 @@ describe('transitions', () => {
     await home.reconnectBridge();
 
     assert.deepEqual(home.listCommands(), ['radiator eco', 'radiator comfort']);
+  });
+
+  test('reach a device 2 seconds after it comes back online', async () => {
+    const home = await createScheduledHome();
+    await missTransition(home);
+
+    await home.advanceBy(2 * SECOND_MS);
+
+    assert.equal(home.getMode('radiator'), 'comfort');
   });
 
   test('are not undone by a process whose clock is a second behind', async () => {
@@ -172,6 +189,16 @@ describe('a manual change', () => {
     await home.advanceTo(7);
 
     assert.equal(home.getMode('radiator'), 'off');
+  });
+
+  test('to off holds when it is reported just after a reconnection', async () => {
+    const home = await createScheduledHome();
+    await missTransition(home);
+
+    await home.reportReadings('radiator', { mode: 'off' });
+    await home.advanceTo(8);
+
+    assert.deepEqual(home.listCommands(), ['radiator eco']);
   });
 
   test('to off ends the retries of an unconfirmed transition', async () => {
