@@ -16,6 +16,13 @@ const LEVEL_NAMES = [
   ...['1', '2', '3', '4', '5', '6'],
 ];
 
+/** The highest speed that an absence sets. */
+export const LOW_FAN_SPEED = 1;
+
+export function isSpeedName(option) {
+  return Boolean(findOption([option], ['off', 'none', ...LEVEL_NAMES]));
+}
+
 /** @returns {number[]} Up to four levels, spread evenly over those of a device. */
 export function selectLevels(levelCount) {
   const speedCount = Math.min(levelCount, MAX_FAN_SPEED);
@@ -64,7 +71,7 @@ export function selectFanValues(appliance, { values, memory }, speed) {
   const currentSpeed = readFanSpeed(appliance, values);
   const fanValues = { ...memory.fanValues };
   if (currentSpeed > 0) fanValues[currentSpeed] = values.fanSpeed;
-  return speed > 1 ? { [speed]: fanValues[speed] } : fanValues;
+  return speed > LOW_FAN_SPEED ? { [speed]: fanValues[speed] } : fanValues;
 }
 
 /** @returns {import('./writes.js').Write[]} */

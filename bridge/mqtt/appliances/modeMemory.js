@@ -12,6 +12,7 @@ import { areWritesReported } from './writes.js';
  * @property {string|null} mode The last mode that the bridge set and the device confirmed.
  * @property {Record<string, number>} setpoints By mode, in the device's unit.
  * @property {Record<number, string|number>} [fanValues] By speed, the raw value to come back to.
+ * @property {import('./fanPrograms.js').FanProgram} [fanProgram] The program to come back to.
  * @property {{ frostProtection?: Snapshot, off?: Snapshot }} snapshots By suspending mode.
  * @property {{ mode: string, writes: object[] }} [pendingMode] Sent, and not confirmed yet.
  * @property {{ mode: string, writes: object[] }} [pendingSetpoint] The same, for an emulated mode.

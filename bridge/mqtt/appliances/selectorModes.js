@@ -24,8 +24,12 @@ function readMode({ channels, optionNames }, { values }) {
 
 function listModeWrites(appliance, { values }, mode) {
   const write = findModeWrite(appliance, mode);
-  const isPowerNeeded = mode !== 'off' && write.channel !== 'power';
-  return isPowerNeeded ? [...listSwitchWrites(values, 'power', true), write] : [write];
+  if (mode === 'off') return [write];
+  const switchWrites = [
+    ...listSwitchWrites(values, 'power', true),
+    ...listSwitchWrites(values, 'boost', false),
+  ];
+  return [...switchWrites.filter(({ channel }) => channel !== write.channel), write];
 }
 
 function listRestoreWrites(appliance, _state, snapshot) {

@@ -1,5 +1,6 @@
 import { listFanSpeeds, parseCommandValue } from '@inglenook/domain/commands';
 import { isSetpointAdjustable } from '@inglenook/domain/setpoints';
+import { listProgramWrites, selectFanProgram } from './fanPrograms.js';
 import {
   getFanSpeedRange,
   listFanSpeedWrites,
@@ -45,11 +46,17 @@ function planSetpoint(appliance, { mode, values, memory }, setpointC) {
 function planFanSpeed(appliance, state, speed) {
   const { fanSpeeds } = appliance;
   if (!fanSpeeds || !listFanSpeeds(getFanSpeedRange(fanSpeeds)).includes(speed)) return null;
-  const memory = { ...state.memory, fanValues: selectFanValues(appliance, state, speed) };
+  const memory = {
+    ...state.memory,
+    fanValues: selectFanValues(appliance, state, speed),
+    fanProgram: selectFanProgram(appliance, state, speed),
+  };
+  const programWrites = listProgramWrites(appliance, memory, speed);
   return {
-    writes: listFanSpeedWrites(appliance, { ...state, memory }, speed),
+    writes: [...listFanSpeedWrites(appliance, { ...state, memory }, speed), ...programWrites],
     memory,
-    isConfirmed: (reportedValues) => readFanSpeed(appliance, reportedValues) === speed,
+    isConfirmed: (values) =>
+      readFanSpeed(appliance, values) === speed && areWritesReported(programWrites, values),
   };
 }
 

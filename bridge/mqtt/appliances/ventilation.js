@@ -1,32 +1,19 @@
-import { MAX_FAN_SPEED } from '@inglenook/domain/devices';
 import {
   createChoiceChannel,
   createCommandMessage,
   createNumberChannel,
   createSelectChannel,
   createSwitchChannel,
-  findOption,
   getPrefixedTopics,
 } from '../channels.js';
+import { classifyPresets, FAN_MODE_RULES } from './fanPrograms.js';
 import { createNamedSpeeds, selectLevels } from './fanSpeeds.js';
-import { listSwitchWrites } from './writes.js';
 
-/** A fan that is switched off keeps reporting its last preset. */
-function readMode({ autoOption }, { values }) {
-  return autoOption && values.mode === autoOption && values.fanPower !== false ? 'auto' : null;
-}
+const EMS_LEVEL_COUNT = 4;
 
-function listAutoWrites({ autoOption }, { values }) {
-  return [...listSwitchWrites(values, 'fanPower', true), { channel: 'mode', value: autoOption }];
-}
-
-/** @type {import('./appliances.js').ModeRules} */
-const MODE_RULES = { readMode, listModeWrites: listAutoWrites, listRestoreWrites: listAutoWrites };
-
-/** The only mode of a ventilation unit is `auto`, in which it chooses its own speed. */
 function createVentilation(appliance) {
-  const modes = appliance.autoOption ? ['auto'] : [];
-  return { ...appliance, kind: 'ventilation', modes, modeRules: MODE_RULES };
+  const modes = appliance.autoPresets.length > 0 ? ['auto'] : [];
+  return { ...appliance, kind: 'ventilation', modes, modeRules: FAN_MODE_RULES };
 }
 
 /** A command template may turn several levels into one payload, such as `medium`. */
@@ -74,20 +61,35 @@ export function createFan(entity) {
   if (channel) channels.fanSpeed = channel;
   if (hasPowerSwitch) channels.fanPower = createSwitchChannel(config);
   const canStop = hasPowerSwitch || (fanSpeeds.canStop && !isAlwaysRunning);
-  const autoOption = findOption(preset.options, ['auto', 'smart']);
-  return createVentilation({ entity, channels, fanSpeeds: { ...fanSpeeds, canStop }, autoOption });
+  return createVentilation({
+    entity,
+    channels,
+    fanSpeeds: { ...fanSpeeds, canStop },
+    ...classifyPresets(preset.options),
+  });
 }
 
 /**
  * @returns {import('./appliances.js').Appliance|null} For EMS-ESP's ventilation `select`. Its options
- *   are translated, but their order is fixed: automatic, off, then four levels.
+ *   are translated, but their order is fixed: automatic, off, four levels, on demand, then
+ *   programs that report no speed.
  */
 export function createEmsVentilation(entity) {
   if (entity.component !== 'select' || !entity.objectId.endsWith('_ventmode')) return null;
   const channel = createSelectChannel(entity.config);
-  const [autoOption, offValue, ...names] = channel.options.slice(0, 2 + MAX_FAN_SPEED);
+  const [autoOption, offValue, ...laterOptions] = channel.options;
+  const names = laterOptions.slice(0, EMS_LEVEL_COUNT);
   if (names.length === 0) return null;
+
+  const demandOption = laterOptions[EMS_LEVEL_COUNT];
+  const autoPresets = [autoOption, demandOption].filter(Boolean);
   const channels = { fanSpeed: channel, mode: channel };
   const fanSpeeds = { levels: selectLevels(names.length), names, offValue, canStop: true };
-  return createVentilation({ entity, channels, fanSpeeds, autoOption });
+  return createVentilation({
+    entity,
+    channels,
+    fanSpeeds,
+    autoPresets,
+    programPresets: autoPresets,
+  });
 }

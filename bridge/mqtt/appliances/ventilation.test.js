@@ -5,7 +5,7 @@ import { createTestAppliance, createThermostat } from '../../testing/testApplian
 
 const EMS_CONFIGS = {
   'select/ventilation_ventmode': createControlConfig('level', {
-    options: ['Automatik', 'aus', 'S1', 'S2', 'S3', 'S4', 'Party'],
+    options: ['Automatik', 'aus', 'S1', 'S2', 'S3', 'S4', 'Bedarf', 'Party'],
   }),
 };
 
@@ -114,7 +114,77 @@ describe('a fan that is switched off in its auto preset', () => {
   });
 });
 
+describe('a fan in a program with a speed', () => {
+  function createHolidayFan() {
+    return createFan({ preset_modes: ['Holiday'] }, { power: 'ON', speed: 47, preset: 'Holiday' });
+  }
+
+  function createStoppedFan() {
+    const fan = createHolidayFan();
+    fan.applySetting('fanSpeed', '0');
+    return fan;
+  }
+
+  test('returns from a stop to the program', () => {
+    assert.deepEqual(createStoppedFan().sendSetting('fanSpeed', '2'), [
+      'power=ON',
+      'speed=47',
+      'preset=Holiday',
+    ]);
+  });
+
+  test('returns from a repeated low speed to the program', () => {
+    const fan = createHolidayFan();
+    fan.applySetting('fanSpeed', '1');
+    fan.reportState({ preset: 'None' });
+    fan.applySetting('fanSpeed', '1');
+
+    assert.deepEqual(fan.sendSetting('fanSpeed', '2'), ['speed=47', 'preset=Holiday']);
+  });
+
+  test('keeps the program when the return is repeated', () => {
+    const fan = createStoppedFan();
+    fan.applySetting('fanSpeed', '2');
+
+    assert.deepEqual(fan.sendSetting('fanSpeed', '2'), ['speed=47', 'preset=Holiday']);
+  });
+
+  test('takes any other speed without the program', () => {
+    assert.deepEqual(createStoppedFan().sendSetting('fanSpeed', '4'), ['power=ON', 'speed=100']);
+  });
+
+  test('drops a program that resumed at another speed', () => {
+    const fan = createStoppedFan();
+    fan.applySetting('fanSpeed', '2');
+    fan.reportState({ speed: 100 });
+
+    assert.deepEqual(fan.sendSetting('fanSpeed', '2'), ['speed=47']);
+  });
+});
+
+describe('a fan that was stopped in its second automatic program', () => {
+  for (const [field, value, expectedCommands] of [
+    ['mode', 'auto', ['power=ON', 'preset=smart']],
+    ['fanSpeed', '2', ['power=ON', 'speed=50']],
+  ]) {
+    test(`sends ${expectedCommands.at(-1)} for ${field} ${value}`, () => {
+      const fan = createFan(
+        { preset_modes: ['auto', 'smart'] },
+        { power: 'ON', speed: 50, preset: 'smart' },
+      );
+      fan.applySetting('fanSpeed', '0');
+      fan.reportState({ preset: 'None' });
+
+      assert.deepEqual(fan.sendSetting(field, value), expectedCommands);
+    });
+  }
+});
+
 describe('EMS-ESP ventilation', () => {
+  test('reads on demand as auto', () => {
+    assert.equal(createTestAppliance(EMS_CONFIGS, { level: 'Bedarf' }).readings.mode, 'auto');
+  });
+
   for (const [field, value, expectedCommand] of [
     ['fanSpeed', '0', 'level=aus'],
     ['fanSpeed', '4', 'level=S4'],

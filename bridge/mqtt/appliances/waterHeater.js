@@ -16,12 +16,14 @@ import { createTemperatureChannels } from './temperatures.js';
 const COLD_WATER_C = 10;
 const MIN_USABLE_WATER_C = 35;
 
+/** A tank's holiday program only keeps it from freezing. An absence never selects it. */
 const OPTION_NAMES = {
-  comfort: ['manual', 'electric', 'gas', 'heat_pump', 'performance'],
+  comfort: ['manual', 'electric', 'gas', 'heat_pump', 'performance', 'comfort', 'normal', 'on'],
   eco: ['eco'],
-  off: ['off'],
-  auto: ['auto'],
-  boost: ['high_demand'],
+  frostProtection: ['frost_protection', 'antifreeze', 'holiday', 'vacation', 'away', 'absence'],
+  off: ['off', 'standby'],
+  auto: ['auto', 'schedule', 'program', 'smart'],
+  boost: ['high_demand', 'boost'],
 };
 
 function createTank(entity, channels, companions = []) {
@@ -43,7 +45,8 @@ export function createWaterHeater(entity) {
 
 /**
  * @returns {import('./appliances.js').Appliance|null} For EMS-ESP's hot water, which is a `number`
- *   for the setpoint, a `sensor` for the temperature and a `switch` for a one-time charge.
+ *   for the setpoint, a `sensor` for the temperature and a `switch` each for the circuit and for a
+ *   one-time charge.
  */
 export function createEmsWaterHeater(entity, groupEntities) {
   const [, circuitId] = /^(.*dhw\d*)_seltemp$/.exec(entity.objectId) ?? [];
@@ -53,11 +56,13 @@ export function createEmsWaterHeater(entity, groupEntities) {
     objectId.startsWith(`${circuitId}_`),
   );
   const sensor = circuitEntities.find(({ objectId }) => /_curtemp2?$/.test(objectId));
+  const powerSwitch = findControl(circuitEntities, 'switch', /_activated$/);
   const boostSwitch = findControl(circuitEntities, 'switch', /_onetime$/);
   const channels = { setpoint: createNumberChannel(getMainTopics(entity.config)) };
   if (sensor) channels.sensorTempC = createTemperatureSensorChannel(sensor);
+  if (powerSwitch) channels.power = createSwitchChannel(powerSwitch.config);
   if (boostSwitch) channels.boost = createSwitchChannel(boostSwitch.config);
-  return createTank(entity, channels, [sensor, boostSwitch].filter(Boolean));
+  return createTank(entity, channels, [sensor, powerSwitch, boostSwitch].filter(Boolean));
 }
 
 /** @returns {import('./appliances.js').Appliance|null} For the relay of a tank's controller. */

@@ -65,6 +65,43 @@ describe('a water heater', () => {
   });
 });
 
+describe('a water heater in its holiday program', () => {
+  const config = { modes: ['Off', 'Eco', 'Manual', 'Holiday'] };
+  const state = { mode: 'Holiday' };
+
+  test('reads as frost protection', () => {
+    assert.equal(createTank(config, state).readings.mode, 'frostProtection');
+  });
+
+  for (const [mode, expectedCommand] of [
+    ['frostProtection', 'mode=Holiday'],
+    ['eco', 'mode=Eco'],
+  ]) {
+    test(`sends ${expectedCommand} for ${mode} after it was switched off`, () => {
+      const tank = createTank(config, state);
+      tank.applySetting('mode', 'off');
+
+      assert.deepEqual(tank.sendSetting('mode', mode), [expectedCommand]);
+    });
+  }
+});
+
+describe('EMS-ESP hot water with a circuit switch', () => {
+  const configs = { ...EMS_CONFIGS, 'switch/boiler_dhw_activated': createControlConfig('circuit') };
+
+  for (const [behaviour, state, mode, expectedCommands] of [
+    ['is switched off by it', { circuit: 'ON' }, 'off', ['circuit=OFF']],
+    ['is switched on for a charge', { circuit: 'OFF' }, 'boost', ['circuit=ON', 'charge=ON']],
+    ['ends a charge for comfort', { charge: 'ON' }, 'comfort', ['charge=OFF', 'circuit=ON']],
+  ]) {
+    test(behaviour, () => {
+      const tank = createTestAppliance(configs, state);
+
+      assert.deepEqual(tank.sendSetting('mode', mode), expectedCommands);
+    });
+  }
+});
+
 describe('EMS-ESP hot water', () => {
   test('combines the number and the sensor into a level', () => {
     const tank = createTestAppliance(EMS_CONFIGS, { setpoint: 50, temperature: 40 });
