@@ -12,6 +12,7 @@ import { silentLogger } from './silentLogger.js';
 /** One device of the driver, without a broker or a disk. */
 class TestAppliance {
   #memory = EMPTY_MEMORY;
+  #lastPlan = null;
 
   constructor(appliance) {
     const memoryStore = {
@@ -24,6 +25,11 @@ class TestAppliance {
 
   get readings() {
     return this.device.getReadings();
+  }
+
+  /** Whether the reported state confirms the last setting that was sent. */
+  get isSettingConfirmed() {
+    return this.#lastPlan.isConfirmed(this.device.getState().values);
   }
 
   /** @param {Record<string, string|number>} payloadsByTopic */
@@ -40,6 +46,7 @@ class TestAppliance {
     const plan = planSetting(appliance, this.device.getState(), { field, value });
     if (!plan) return null;
     this.#memory = plan.memory;
+    this.#lastPlan = plan;
     return plan.writes
       .map((write) => createCommandMessage(appliance.channels[write.channel], write.value))
       .map(({ topic, payload }) => `${topic.replace('/set', '')}=${payload}`);

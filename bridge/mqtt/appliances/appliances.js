@@ -46,6 +46,17 @@ function hasTopic({ channels }) {
   return Object.values(channels).some((channel) => channel.stateTopic || channel.commandTopic);
 }
 
+/** An entity that serves another appliance is not also an appliance of its own. */
+function buildControlledAppliances(entities) {
+  const appliances = entities
+    .flatMap((entity) =>
+      APPLIANCE_FACTORIES.map((createAppliance) => createAppliance(entity, entities)),
+    )
+    .filter((appliance) => appliance && hasTopic(appliance));
+  const companions = appliances.flatMap((appliance) => appliance.companions ?? []);
+  return appliances.filter(({ entity }) => !companions.includes(entity));
+}
+
 /** The temperature of a plug or a meter is that of its electronics. */
 function buildStandaloneSensors(entities) {
   const isMetered = chooseEnergySensors(entities).length > 0;
@@ -112,11 +123,7 @@ function completeAppliance(appliance, appliances, entities) {
  * @returns {Appliance[]} One for each controlling entity, else one for the device's room sensors.
  */
 export function buildAppliances(entities) {
-  const controlledAppliances = entities
-    .flatMap((entity) =>
-      APPLIANCE_FACTORIES.map((createAppliance) => createAppliance(entity, entities)),
-    )
-    .filter((appliance) => appliance && hasTopic(appliance));
+  const controlledAppliances = buildControlledAppliances(entities);
   const appliances =
     controlledAppliances.length > 0 ? controlledAppliances : buildStandaloneSensors(entities);
   const sensorEntities = entities.filter(({ component }) => component === 'sensor');

@@ -3,12 +3,10 @@ import {
   createChoiceChannel,
   createNumberChannel,
   createPowerChannel,
-  createSelectChannel,
-  createSwitchChannel,
   findOption,
   getPrefixedTopics,
 } from '../channels.js';
-import { findControl } from '../discovery/entities.js';
+import { findClimateCompanions } from './climateCompanions.js';
 import { canSetMode, isEmulatedMode, readMode } from './climateModes.js';
 import { listRestoreWrites } from './climateRestore.js';
 import { listModeWrites } from './climateWrites.js';
@@ -16,8 +14,7 @@ import { createNamedSpeeds } from './fanSpeeds.js';
 import { guessKind } from './kinds.js';
 import { getHvacNames } from './modelExceptions.js';
 import { createTemperatureChannels } from './temperatures.js';
-
-const POWER_SWITCH_PATTERN = /^switch(_state|_air_switch)?$/;
+import { createFan } from './ventilation.js';
 
 /** @type {import('./appliances.js').ModeRules} */
 const CLIMATE_MODE_RULES = { readMode, listModeWrites, listRestoreWrites, isEmulatedMode };
@@ -31,6 +28,19 @@ function createSetpointPairChannels(config) {
   };
 }
 
+function createHvacChannel(topics, hvacModes) {
+  const channel = createChoiceChannel(topics, hvacModes);
+  const { options } = channel;
+  const manualMode = findOption(options, ['manual', 'heat']) ?? 'manual';
+  return {
+    ...channel,
+    // Some devices list `heat` and report it as `manual`.
+    parseValue: (text) => channel.parseValue(text === 'manual' ? manualMode : text),
+    // Some list a single hvac mode and never report it.
+    defaultValue: options.length === 1 ? options[0] : undefined,
+  };
+}
+
 /**
  * A valve with the presets `on` and `off` has one setting behind both its preset and its hvac mode,
  * and `heat` can select `on`, which opens it fully. Only its preset is used.
@@ -39,22 +49,30 @@ function createModeChannels(config) {
   const preset = createChoiceChannel(getPrefixedTopics(config, 'preset_mode'), config.preset_modes);
   const isPresetOnly = ['on', 'off'].every((name) => findOption(preset.options, [name]));
   const modeTopics = isPresetOnly ? {} : getPrefixedTopics(config, 'mode');
-  const mode = createChoiceChannel(modeTopics, config.modes);
-  // Some devices list a single hvac mode and never report it.
-  if (mode.options.length === 1) mode.defaultValue = mode.options[0];
-  return { mode, preset };
+  return { mode: createHvacChannel(modeTopics, config.modes), preset };
 }
 
-/** A switch of a device with several zones cannot be attributed to one of them. */
-function findCompanions(entity, groupEntities, hasOffMode) {
-  const isOnlyZone = groupEntities.filter(({ component }) => component === 'climate').length === 1;
-  const switches = isOnlyZone ? groupEntities : [];
-  const zoneEntities = groupEntities.filter(({ objectId }) => objectId.startsWith(entity.objectId));
-  return {
-    powerSwitch: hasOffMode ? undefined : findControl(switches, 'switch', POWER_SWITCH_PATTERN),
-    boostSwitch: findControl(switches, 'switch', /(^|_)boost_heating$/),
-    heatPumpSelect: findControl(zoneEntities, 'select', /_hpmode$/),
-  };
+/**
+ * A fan coil announces its blower as a `fan` without a name of its own. As a separate ventilation
+ * unit, an absence would stop it, and frost protection would have no effect.
+ */
+function findBlower(entity, groupEntities) {
+  if (entity.config.name || entity.config.fan_modes) return null;
+  const fan = groupEntities.find(({ component, config }) => component === 'fan' && !config.name);
+  const blower = fan && createFan(fan);
+  return blower?.channels.fanSpeed ? blower : null;
+}
+
+/** @returns {{ channel: object, fanSpeeds?: object, entity?: object }} */
+function findFanControl(entity, groupEntities) {
+  const blower = findBlower(entity, groupEntities);
+  if (blower) {
+    const fanSpeeds = { ...blower.fanSpeeds, canStop: false };
+    return { channel: blower.channels.fanSpeed, fanSpeeds, entity: blower.entity };
+  }
+  const { config } = entity;
+  const channel = createChoiceChannel(getPrefixedTopics(config, 'fan_mode'), config.fan_modes);
+  return { channel, fanSpeeds: createNamedSpeeds(channel.options) };
 }
 
 /** @returns {import('./appliances.js').Appliance|null} For a `climate` entity. */
@@ -62,30 +80,29 @@ export function createClimate(entity, groupEntities) {
   const { component, config } = entity;
   if (component !== 'climate') return null;
 
-  const { mode, preset } = createModeChannels(config);
-  const hasOffMode = Boolean(findOption(mode.options, ['off']));
-  const companions = findCompanions(entity, groupEntities, hasOffMode);
-  const { powerSwitch, boostSwitch, heatPumpSelect } = companions;
+  const modeChannels = createModeChannels(config);
+  const companions = findClimateCompanions(entity, groupEntities, modeChannels);
+  const fanControl = findFanControl(entity, groupEntities);
   const channels = {
     ...createTemperatureChannels(config),
     ...createSetpointPairChannels(config),
-    mode,
-    preset,
-    fanSpeed: createChoiceChannel(getPrefixedTopics(config, 'fan_mode'), config.fan_modes),
+    ...modeChannels,
+    ...Object.fromEntries(companions.map(({ channelName, channel }) => [channelName, channel])),
+    fanSpeed: fanControl.channel,
   };
-  if (powerSwitch) channels.power = createSwitchChannel(powerSwitch.config);
-  if (config.power_command_topic && !hasOffMode) channels.power = createPowerChannel(config);
-  if (boostSwitch) channels.boost = createSwitchChannel(boostSwitch.config);
-  if (heatPumpSelect) channels.heatPumpMode = createSelectChannel(heatPumpSelect.config);
+  if (config.power_command_topic && !findOption(channels.mode.options, ['off'])) {
+    channels.power = createPowerChannel(config);
+  }
 
   const appliance = {
     entity,
-    companions: Object.values(companions).filter(Boolean),
-    kind: heatPumpSelect ? 'heatPump' : guessKind(entity),
+    companions: [...companions, fanControl].map((companion) => companion.entity).filter(Boolean),
+    kind: channels.heatPumpMode ? 'heatPump' : guessKind(entity, fanControl.fanSpeeds),
     channels,
+    presets: channels.preset.options,
     hvacNames: getHvacNames(config),
     modeRules: CLIMATE_MODE_RULES,
-    fanSpeeds: createNamedSpeeds(channels.fanSpeed.options),
+    fanSpeeds: fanControl.fanSpeeds,
   };
-  return { ...appliance, modes: MODES.filter((candidate) => canSetMode(appliance, candidate)) };
+  return { ...appliance, modes: MODES.filter((mode) => canSetMode(appliance, mode)) };
 }

@@ -1,5 +1,6 @@
 import { DEFAULT_SETPOINTS_C } from '@inglenook/domain/setpoints';
 import { findOption, findOptionMode } from '../channels.js';
+import { findPreset, getPresetMode, isPermanentPreset } from './climatePresets.js';
 import { getTemperatureMedium } from './description.js';
 import {
   convertToDeviceSetpoint,
@@ -8,31 +9,8 @@ import {
 } from './temperatures.js';
 import { areWritesReported } from './writes.js';
 
-/** `away` and `holiday` are not frost protection: their temperature may be anything. */
-const PRESET_NAMES = {
-  comfort: ['comfort', 'comfort_-1', 'comfort_-2'],
-  eco: ['eco'],
-  frostProtection: ['frost_protection', 'antifrost', 'frost'],
-  off: ['off', 'standby'],
-  auto: ['auto', 'schedule', 'program', 'programming'],
-  boost: ['boost', 'on'],
-};
-
 /** EMS-ESP translates the options of a heat pump's mode, so only their indexes are known. */
 const HEAT_PUMP_MODES_BY_INDEX = ['heat', 'cool', 'auto', 'cool'];
-
-export function getPresetMode(preset) {
-  return findOptionMode(PRESET_NAMES, preset);
-}
-
-export function findPreset({ channels }, mode) {
-  return findOption(channels.preset.options, PRESET_NAMES[mode] ?? []);
-}
-
-/** @returns {string|undefined} The preset that holds the setpoint against the device's schedule. */
-export function findManualPreset({ channels }) {
-  return findOption(channels.preset.options, ['manual', 'hold']);
-}
 
 export function findHvacMode({ channels, hvacNames }, mode) {
   return findOption(channels.mode.options, hvacNames[mode] ?? []);
@@ -60,7 +38,7 @@ function canReachFrostSetpoint(appliance) {
 
 /** True when the bridge provides `mode` as the regulating mode with a setpoint that it stores. */
 export function isEmulatedMode(appliance, mode) {
-  if (!(mode in DEFAULT_SETPOINTS_C) || findPreset(appliance, mode)) return false;
+  if (!(mode in DEFAULT_SETPOINTS_C) || findPreset(appliance.presets, mode)) return false;
   if (appliance.kind === 'waterHeater' || !getOwnSetpointRange(appliance)) return false;
   if (mode === 'frostProtection' && !canReachFrostSetpoint(appliance)) return false;
   const hvacModes = appliance.entity.config.modes ?? [];
@@ -78,7 +56,7 @@ export function createEmulatedSetpointWrite(appliance, { values, memory }, mode)
 export function canSetMode(appliance, mode) {
   const switchChannel = { off: appliance.channels.power, boost: appliance.channels.boost }[mode];
   return Boolean(
-    findPreset(appliance, mode) ||
+    findPreset(appliance.presets, mode) ||
     isEmulatedMode(appliance, mode) ||
     findHvacMode(appliance, mode) ||
     findHeatPumpOption(appliance, mode) ||
@@ -92,11 +70,6 @@ function isStoredModeActive(appliance, state) {
   const regulatingMode = findRegulatingMode(appliance);
   if (regulatingMode && values.mode !== regulatingMode) return false;
   return areWritesReported([createEmulatedSetpointWrite(appliance, state, memory.mode)], values);
-}
-
-/** A device without a manual preset keeps showing comfort or eco while it holds any setpoint. */
-export function isPermanentPreset(appliance, preset) {
-  return !findManualPreset(appliance) && ['comfort', 'eco'].includes(getPresetMode(preset));
 }
 
 /**
@@ -123,7 +96,7 @@ export function readMode(appliance, state) {
 
   const storedMode = isStoredModeActive(appliance, state) ? memory.mode : null;
   const presetMode = getPresetMode(values.preset);
-  if (isPermanentPreset(appliance, values.preset)) {
+  if (isPermanentPreset(appliance.presets, values.preset)) {
     if (storedMode === 'frostProtection') return storedMode;
     if (presetMode === 'comfort' && hvacMode && hvacMode === memory.mode) return hvacMode;
   }

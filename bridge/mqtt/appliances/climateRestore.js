@@ -1,10 +1,6 @@
-import {
-  createEmulatedSetpointWrite,
-  findRegulatingMode,
-  getPresetMode,
-  isEmulatedMode,
-} from './climateModes.js';
-import { createSetpointWrite, getOwnSetpointRange } from './temperatures.js';
+import { createEmulatedSetpointWrite, findRegulatingMode, isEmulatedMode } from './climateModes.js';
+import { findNeutralPreset, getPresetMode, isManualPreset, NO_PRESET } from './climatePresets.js';
+import { createSetpointWrite, isSetpointInRange } from './temperatures.js';
 import { listChannelWrites } from './writes.js';
 
 /**
@@ -23,18 +19,26 @@ export function listFrostExitWrites(appliance, state) {
   return [{ ...write, replacedValue: frostWrite.value }];
 }
 
-/** True when a preset or the device's schedule chose the setpoint: a later one would end that. */
-function isSetpointChosenByDevice(appliance, { mode, values }) {
-  if (values.preset) return getPresetMode(values.preset) !== null;
-  return mode === 'auto' && values.mode !== findRegulatingMode(appliance);
+/**
+ * True when the setpoint was the user's own. Otherwise a preset or a schedule chose it, or it is a
+ * marker such as 0 for off, and sending it after the mode would end that mode.
+ */
+function hasManualSetpoint(appliance, { mode, values }) {
+  if (!isSetpointInRange(appliance, values)) return false;
+  const isScheduled = mode === 'auto' && values.mode !== findRegulatingMode(appliance);
+  return !isScheduled && isManualPreset(values.preset ?? NO_PRESET);
 }
 
-function listPresetWrites(appliance, values, savedValues) {
-  if (savedValues.preset || !getPresetMode(values.preset)) {
-    return listChannelWrites(appliance, savedValues, ['preset']);
+function listPresetWrites(appliance, { preset }, snapshot) {
+  // On some valves `none` also selects manual operation, so it is not sent without need.
+  if (preset === NO_PRESET && snapshot.values.preset === NO_PRESET) return [];
+  if (snapshot.values.preset || !getPresetMode(preset)) {
+    return listChannelWrites(appliance, snapshot.values, ['preset']);
   }
-  const writes = listChannelWrites(appliance, { preset: 'none' }, ['preset']);
-  return writes.map((write) => ({ ...write, replacedValue: values.preset }));
+  // A device that had reported no preset still has to leave the one that suspended it.
+  const neutralValues = { preset: findNeutralPreset(appliance.presets, snapshot.mode) };
+  const writes = listChannelWrites(appliance, neutralValues, ['preset']);
+  return writes.map((write) => ({ ...write, replacedValue: preset }));
 }
 
 function isOffWrite({ channel, value }) {
@@ -50,13 +54,9 @@ export function listRestoreWrites(appliance, state, snapshot) {
   const savedValues = snapshot.values;
   const modeWrites = [
     ...listChannelWrites(appliance, savedValues, ['power', 'heatPumpMode', 'mode']),
-    ...listPresetWrites(appliance, state.values, savedValues),
+    ...listPresetWrites(appliance, state.values, snapshot),
   ];
-  const hasManualSetpoint =
-    getOwnSetpointRange(appliance) &&
-    Number.isFinite(savedValues.setpoint) &&
-    !isSetpointChosenByDevice(appliance, snapshot);
-  const writes = hasManualSetpoint
+  const writes = hasManualSetpoint(appliance, snapshot)
     ? [...modeWrites, createSetpointWrite(appliance, state.values, savedValues.setpoint)]
     : [...listFrostExitWrites(appliance, state), ...modeWrites];
   if (savedValues.boost !== state.values.boost) {

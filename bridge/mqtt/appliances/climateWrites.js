@@ -1,16 +1,19 @@
-import { findOption, findOptionMode } from '../channels.js';
+import { findOptionMode } from '../channels.js';
 import {
   createEmulatedSetpointWrite,
   findHeatPumpOption,
   findHvacMode,
-  findManualPreset,
-  findPreset,
   findRegulatingMode,
-  getPresetMode,
   isEmulatedMode,
   isHeatPumpCooling,
-  isPermanentPreset,
 } from './climateModes.js';
+import {
+  findManualPreset,
+  findNeutralPreset,
+  findPreset,
+  getPresetMode,
+  isPermanentPreset,
+} from './climatePresets.js';
 import { listFrostExitWrites } from './climateRestore.js';
 import { createSetpointWrite, getSetpointChannelName } from './temperatures.js';
 import { areWritesReported, listChannelWrites, listSwitchWrites } from './writes.js';
@@ -24,15 +27,14 @@ function createHeatPumpWrite(appliance, mode) {
   return { channel: 'heatPumpMode', value: findHeatPumpOption(appliance, mode) };
 }
 
-/** Leaves the preset that would override `mode`. The convention's `none` is never listed. */
+/** Leaves the preset that would override `mode`. */
 function listPresetExitWrites(appliance, { preset }, mode) {
-  const manualPreset = findManualPreset(appliance);
+  const manualPreset = findManualPreset(appliance.presets);
   if (manualPreset && mode !== 'auto') return [{ channel: 'preset', value: manualPreset }];
   if (!getPresetMode(preset) || !appliance.channels.preset.commandTopic) return [];
-  if (mode === 'frostProtection' && isPermanentPreset(appliance, preset)) return [];
+  if (mode === 'frostProtection' && isPermanentPreset(appliance.presets, preset)) return [];
 
-  const neutralNames = ['none', mode, 'manual', 'heat', 'home', 'comfort'];
-  const value = findOption(appliance.channels.preset.options, neutralNames) ?? 'none';
+  const value = findNeutralPreset(appliance.presets, mode);
   return [{ channel: 'preset', value, replacedValue: preset }];
 }
 
@@ -43,7 +45,7 @@ function listPresetWrites(appliance, state, mode) {
   const isCompatible = state.mode === mode || compatibleModes.includes(hvacMode);
   return [
     ...(isCompatible ? [] : listRegulatingWrites(appliance)),
-    { channel: 'preset', value: findPreset(appliance, mode) },
+    { channel: 'preset', value: findPreset(appliance.presets, mode) },
   ];
 }
 
@@ -83,7 +85,7 @@ function listHvacWrites(appliance, state, mode) {
 }
 
 function listRunningWrites(appliance, state, mode) {
-  if (findPreset(appliance, mode)) return listPresetWrites(appliance, state, mode);
+  if (findPreset(appliance.presets, mode)) return listPresetWrites(appliance, state, mode);
   if (isEmulatedMode(appliance, mode)) return listEmulatedWrites(appliance, state, mode);
   return listHvacWrites(appliance, state, mode);
 }
@@ -91,7 +93,7 @@ function listRunningWrites(appliance, state, mode) {
 /** A device that is off already gets the write that it reports, so that nothing else changes. */
 function createOffWrite(appliance, values) {
   const offValues = {
-    preset: findPreset(appliance, 'off'),
+    preset: findPreset(appliance.presets, 'off'),
     mode: findHvacMode(appliance, 'off'),
     power: false,
   };

@@ -115,6 +115,15 @@ describe('entering frost protection', () => {
     assert.equal(thermostat.readings.mode, 'frostProtection');
   });
 
+  test('is shown on a device that reports heat as manual', () => {
+    const thermostat = createThermostat();
+    thermostat.sendSetting('mode', 'frostProtection');
+
+    thermostat.reportState({ mode: 'manual', setpoint: 7 });
+
+    assert.equal(thermostat.readings.mode, 'frostProtection');
+  });
+
   test('is shown on a valve that reports it as off', () => {
     const config = { preset_modes: ['antifrost'], device: { model_id: 'APRM-04-005' } };
 
@@ -154,6 +163,53 @@ describe('leaving frost protection', () => {
     });
   }
 
+  for (const [behaviour, presets, priorState, mode, expectedCommands] of [
+    [
+      'sends the setpoint before a preset that has its own',
+      ['manual', 'away'],
+      { ...HEATING_STATE, preset: 'away' },
+      'heat',
+      ['setpoint=21', 'mode=heat', 'preset=away'],
+    ],
+    [
+      'sends a manual setpoint after its preset',
+      ['manual', 'away'],
+      { ...HEATING_STATE, preset: 'manual' },
+      'heat',
+      ['mode=heat', 'preset=manual', 'setpoint=21'],
+    ],
+    [
+      'leaves the frost preset for a listed one when the prior one is unknown',
+      ['antifrost', 'manual'],
+      HEATING_STATE,
+      'heat',
+      ['mode=heat', 'preset=manual', 'setpoint=21'],
+    ],
+    [
+      'does not send the preset none to a device that reports it',
+      ['boost'],
+      { mode: 'auto', preset: 'none', setpoint: 21 },
+      'auto',
+      ['setpoint=21', 'mode=auto'],
+    ],
+  ]) {
+    test(behaviour, () => {
+      const thermostat = createProtectedThermostat({ preset_modes: presets }, priorState);
+
+      assert.deepEqual(thermostat.sendSetting('mode', mode), expectedCommands);
+    });
+  }
+
+  test('is confirmed by a valve that reports the setpoint 0 when it is off', () => {
+    const offState = { mode: 'off', setpoint: 0 };
+    const thermostat = createProtectedThermostat({}, offState);
+    thermostat.sendSetting('mode', 'off');
+
+    thermostat.reportState(offState);
+
+    assert.equal(thermostat.isSettingConfirmed, true);
+  });
+
   test('is not shown while the device still holds the frost setpoint', () => {
     const thermostat = createProtectedThermostat({}, HEATING_STATE);
     thermostat.sendSetting('mode', 'heat');
@@ -171,9 +227,9 @@ describe('leaving frost protection', () => {
     thermostat.applySetting('mode', 'frostProtection');
 
     assert.deepEqual(thermostat.sendSetting('mode', 'heat'), [
+      'setpoint=21',
       'mode=heat',
       'preset=holiday',
-      'setpoint=21',
     ]);
   });
 

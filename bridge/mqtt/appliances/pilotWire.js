@@ -1,4 +1,4 @@
-import { createSelectChannel } from '../channels.js';
+import { createSelectChannel, getMainTopics } from '../channels.js';
 import { guessKind } from './kinds.js';
 import { addSelectorModes } from './selectorModes.js';
 
@@ -20,13 +20,28 @@ const OPTION_NAMES = {
   off: ['off', 'stop', 'standby'],
 };
 
+/** Some modules take the order through the `select` and report it through a `sensor`. */
+function findOrderSensor({ config }, groupEntities) {
+  if (config.state_topic) return undefined;
+  return groupEntities.find(
+    ({ component, objectId }) => component === 'sensor' && objectId.endsWith('actual_order'),
+  );
+}
+
+function createOrderChannel(select, sensor) {
+  const { stateTopic, stateTemplate } = getMainTopics((sensor ?? select).config);
+  return { ...createSelectChannel(select.config), stateTopic, stateTemplate };
+}
+
 /** @returns {import('./appliances.js').Appliance|null} For the `select` of a pilot-wire module. */
-export function createPilotWire(entity) {
+export function createPilotWire(entity, groupEntities) {
   if (entity.component !== 'select' || !SELECT_ID_PATTERN.test(entity.objectId)) return null;
 
-  const channels = { mode: createSelectChannel(entity.config) };
+  const sensor = findOrderSensor(entity, groupEntities);
+  const channels = { mode: createOrderChannel(entity, sensor) };
+  const companions = sensor ? [sensor] : [];
   const appliance = addSelectorModes(
-    { entity, kind: guessKind(entity), channels, isPilotWire: true },
+    { entity, companions, kind: guessKind(entity), channels, isPilotWire: true },
     OPTION_NAMES,
   );
   return appliance.modes.length > 1 ? appliance : null;

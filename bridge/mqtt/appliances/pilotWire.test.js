@@ -38,6 +38,15 @@ describe('a pilot-wire module', () => {
     assert.deepEqual(module.sendSetting('mode', 'comfort'), ['order=comfort_-1']);
   });
 
+  test('reads its order from a sensor when the select has no state', () => {
+    const configs = {
+      'select/pilotwire_set_order': { ...CONFIG, state_topic: undefined },
+      'sensor/actual_order': { state_topic: 'actual' },
+    };
+
+    assert.equal(createTestAppliance(configs, { actual: 'stop' }).readings.mode, 'off');
+  });
+
   test('is not built from the select of a fallback order', () => {
     assert.deepEqual(createTestAppliances({ 'select/fallback_order': CONFIG }), []);
   });

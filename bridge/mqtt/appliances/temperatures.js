@@ -57,6 +57,13 @@ export function getOwnSetpointRange(appliance) {
   };
 }
 
+/** True when `values.setpoint` is a number that can be sent to the device unchanged. */
+export function isSetpointInRange(appliance, values) {
+  if (!getOwnSetpointRange(appliance) || !Number.isFinite(values.setpoint)) return false;
+  const { min, max } = getScale(appliance, values);
+  return values.setpoint >= min && values.setpoint <= max;
+}
+
 /** @returns {string} The channel of the setpoint that applies in `hvacMode`. */
 export function getSetpointChannelName({ channels }, hvacMode) {
   const isCooling = /^(cool|dry)$/i.test(hvacMode);
