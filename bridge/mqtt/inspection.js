@@ -1,7 +1,7 @@
 import { buildAppliances } from './appliances/appliances.js';
 import { describeAppliance } from './appliances/description.js';
 import { isRoomTemperature } from './appliances/sensors.js';
-import { parseConfigId, parseEntities } from './discovery/entities.js';
+import { isActuator, parseConfigId, parseEntities } from './discovery/entities.js';
 import { EntityGroups } from './discovery/entityGroups.js';
 
 const ROOM_SENSOR_CLASSES = ['temperature', 'carbon_dioxide', 'pm25', 'aqi'];
@@ -16,6 +16,7 @@ function explainUnusedSensor(entity, hasAppliance) {
   }
   if (!stateTopic) return 'sensor without a state_topic';
   if (deviceClass === 'temperature' && !isRoomTemperature(entity)) return 'not a room temperature';
+  if (!hasAppliance && !isMeter) return 'belongs to a device that does not measure a room';
   if (!hasAppliance) return 'belongs to a meter or a plug, not to a comfort device';
   return isMeter
     ? "not chosen as the device's one electricity meter"
@@ -24,6 +25,7 @@ function explainUnusedSensor(entity, hasAppliance) {
 
 function explainUnusedEntity(entity, hasAppliance) {
   const { component } = entity;
+  if (isActuator(entity)) return `unsupported component "${component}"`;
   if (component === 'sensor') return explainUnusedSensor(entity, hasAppliance);
   if (['climate', 'water_heater', 'fan'].includes(component)) {
     return `${component} without a usable topic`;

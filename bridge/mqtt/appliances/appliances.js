@@ -3,6 +3,7 @@ import { createClimate } from './climate.js';
 import { chooseEnergySensors } from './energySensors.js';
 import { createPilotWire } from './pilotWire.js';
 import { chooseAirQualitySensors, chooseTemperatureSensors } from './sensors.js';
+import { buildStandaloneSensors } from './standaloneSensors.js';
 import { createEmsVentilation, createFan } from './ventilation.js';
 import {
   createEmsWaterHeater,
@@ -20,6 +21,12 @@ import {
  * @property {Record<string, import('../channels.js').Channel>} channels
  * @property {string[]} modes The modes that can be set.
  * @property {ModeRules} [modeRules]
+ * @property {string[]} [presets] Of a `climate`: those that can be set.
+ * @property {Record<string, string[]>} [hvacNames] Of a `climate`: the hvac modes of each mode.
+ * @property {Record<string, string[]>} [optionNames] Of a tank or pilot wire: each mode's options.
+ * @property {string[]} [programPresets] Of a fan: the presets that are not speeds.
+ * @property {string[]} [autoPresets] Of a fan: the programs that read as the mode `auto`.
+ * @property {boolean} [isPilotWire]
  * @property {import('./fanSpeeds.js').FanSpeeds} [fanSpeeds]
  */
 
@@ -55,19 +62,6 @@ function buildControlledAppliances(entities) {
     .filter((appliance) => appliance && hasTopic(appliance));
   const companions = appliances.flatMap((appliance) => appliance.companions ?? []);
   return appliances.filter(({ entity }) => !companions.includes(entity));
-}
-
-/** The temperature of a plug or a meter is that of its electronics. */
-function buildStandaloneSensors(entities) {
-  const isMetered = chooseEnergySensors(entities).length > 0;
-  const [sensor] = [
-    ...chooseAirQualitySensors(entities),
-    ...(isMetered ? [] : chooseTemperatureSensors(entities)),
-  ];
-  if (!sensor) return [];
-  return [
-    { localId: sensor.entity.groupId, entity: sensor.entity, kind: 'interface', channels: {} },
-  ];
 }
 
 /** `climate_l2` and `energy_l2` belong to the same endpoint of a device. */
@@ -120,7 +114,7 @@ function completeAppliance(appliance, appliances, entities) {
 
 /**
  * @param {import('../discovery/entities.js').Entity[]} entities Of one physical device.
- * @returns {Appliance[]} One for each controlling entity, else one for the device's room sensors.
+ * @returns {Appliance[]} One for each controlling entity, else the device's stand-alone sensors.
  */
 export function buildAppliances(entities) {
   const controlledAppliances = buildControlledAppliances(entities);

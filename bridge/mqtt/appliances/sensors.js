@@ -17,8 +17,15 @@ const MAX_EXPIRY_MS = 20 * DAY_MS;
 
 const AIR_QUALITY_CLASSES = { co2ppm: 'carbon_dioxide', pm25: 'pm25', aqi: 'aqi' };
 
-const NON_ROOM_PATTERN =
-  /outdoor|outside|supply|exhaust|flow|return|water|dew ?point|target|set ?point|\b(device|internal|cpu|chip|battery|soil)/;
+const NON_ROOM_PATTERNS = [
+  /outdoor|outside|\bsoil/,
+  // Ducts, pipes and tanks.
+  /supply|exhaust|fresh|flow|return|water|collector|cylinder|tank|boiler(?! room)/,
+  // Computed values.
+  /dew ?point|humidex|heat index|wind ?chill|apparent|target|set ?point/,
+  // Electronics.
+  /\b(device|internal|cpu|chip|battery)/,
+];
 
 /** @returns {object[]} The readable sensors of `deviceClass`, the plainest (shortest) ID first. */
 export function listSensorEntities(entities, deviceClass) {
@@ -45,7 +52,7 @@ export function isRoomTemperature(entity) {
   return (
     entity.config.entity_category !== 'diagnostic' &&
     !isHotWaterEntity(entity) &&
-    !NON_ROOM_PATTERN.test(getEntityWords(entity))
+    !NON_ROOM_PATTERNS.some((pattern) => pattern.test(getEntityWords(entity)))
   );
 }
 

@@ -14,6 +14,8 @@ import { configSchema } from './configSchema.js';
  */
 
 const COMPONENTS = ['climate', 'water_heater', 'fan', 'sensor', 'select', 'number', 'switch'];
+/** Never controlled. They show that their device is not a room sensor. */
+const ACTUATOR_COMPONENTS = ['light', 'cover', 'lock', 'valve'];
 const INHERITED_KEY_PATTERN =
   /^(~|device|state_topic|command_topic|availability.*|payload_(not_)?available)$/;
 
@@ -45,12 +47,16 @@ function getGroupId(entityId, device) {
   return deviceId ? `group/${deviceId}` : entityId;
 }
 
+export function isActuator({ component }) {
+  return ACTUATOR_COMPONENTS.includes(component);
+}
+
 function isValidLocalId(id) {
   return localIdSchema.safeParse(id).success;
 }
 
 function parseEntity(id, component, rawConfig) {
-  if (!COMPONENTS.includes(component)) {
+  if (!COMPONENTS.includes(component) && !isActuator({ component })) {
     return { id, reason: `unsupported component ${JSON.stringify(component)}` };
   }
   const { data, error } = configSchema.safeParse(rawConfig);
