@@ -135,6 +135,14 @@ describe('GET /sites/:siteId/consumption', () => {
     ]);
   });
 
+  test('does not name a sensor as unmetered', async () => {
+    const home = await createMeteredHome({
+      devices: [{ kind: 'interface', capabilities: ['tempC', 'co2ppm'] }],
+    });
+
+    assert.deepEqual((await getReport(home)).unmeteredDevices, []);
+  });
+
   test('compares with the same elapsed time of the previous week', async () => {
     const samples = buildSamples({ startAt: PREVIOUS_MONDAY, hourCount: 168 });
     const home = await createMeteredHome({ samples });

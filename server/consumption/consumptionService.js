@@ -1,3 +1,4 @@
+import { COMMAND_FIELDS } from '@inglenook/domain/commands';
 import { summarizeConsumption } from '@inglenook/domain/consumption';
 import { hasCapability } from '@inglenook/domain/devices';
 import {
@@ -25,8 +26,10 @@ async function getPreviousTotalKWh({ pool, clock }, siteId, selection) {
   return isIncomplete ? null : totalKWh;
 }
 
+/** A sensor takes no commands, and nobody expects it to appear in the consumption. */
 function listUnmeteredDevices(devices) {
   return devices
+    .filter((device) => COMMAND_FIELDS.some((field) => hasCapability(device, field)))
     .filter((device) => device.bridgeId !== null && !hasCapability(device, 'energy'))
     .filter((device) => device.bucketKWh.every((kWh) => kWh === null))
     .map(({ deviceId, name, roomId }) => ({ deviceId, name, roomId }));
