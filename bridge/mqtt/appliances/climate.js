@@ -3,6 +3,7 @@ import {
   createChoiceChannel,
   createNumberChannel,
   createPowerChannel,
+  createSwitchChannel,
   findOption,
   getPrefixedTopics,
 } from '../channels.js';
@@ -18,6 +19,8 @@ import { createFan } from './ventilation.js';
 
 /** @type {import('./appliances.js').ModeRules} */
 const CLIMATE_MODE_RULES = { readMode, listModeWrites, listRestoreWrites, isEmulatedMode };
+
+const UNUSED_CHANNEL = createChoiceChannel({});
 
 /** With a low and a high setpoint, the low one heats and the high one cools. */
 function createSetpointPairChannels(config) {
@@ -41,15 +44,21 @@ function createHvacChannel(topics, hvacModes) {
   };
 }
 
-/**
- * A valve with the presets `on` and `off` has one setting behind both its preset and its hvac mode,
- * and `heat` can select `on`, which opens it fully. Only its preset is used.
- */
+/** @returns {object} The channels `mode` and `preset`, and `power` where the entity has one. */
 function createModeChannels(config) {
-  const preset = createChoiceChannel(getPrefixedTopics(config, 'preset_mode'), config.preset_modes);
-  const isPresetOnly = ['on', 'off'].every((name) => findOption(preset.options, [name]));
-  const modeTopics = isPresetOnly ? {} : getPrefixedTopics(config, 'mode');
-  return { mode: createHvacChannel(modeTopics, config.modes), preset };
+  const mode = createHvacChannel(getPrefixedTopics(config, 'mode'), config.modes);
+  const presetTopics = getPrefixedTopics(config, 'preset_mode');
+  const preset = createChoiceChannel(presetTopics, config.preset_modes);
+  const [onPreset, offPreset] = ['on', 'off'].map((name) => findOption(preset.options, [name]));
+  if (!onPreset || !offPreset) return { mode, preset };
+
+  // A valve with `on` and `off` among its presets has one setting behind both its preset and its
+  // hvac mode, and `heat` can select `on`, which opens it fully.
+  if (preset.options.length > 2) return { mode: UNUSED_CHANNEL, preset };
+
+  // As the only presets, they are a power switch.
+  const powerSwitch = createSwitchChannel({ payload_on: onPreset, payload_off: offPreset });
+  return { mode, preset: UNUSED_CHANNEL, power: { ...powerSwitch, ...presetTopics } };
 }
 
 /**

@@ -123,6 +123,13 @@ describe('setting a climate mode', () => {
       'off',
       ['power=0'],
     ],
+    [
+      'uses the presets on and off as a power switch when there are no others',
+      { modes: ['heat', 'cool'], preset_modes: ['on', 'off'] },
+      { mode: 'heat', preset: 'off' },
+      'cool',
+      ['preset=on', 'mode=cool'],
+    ],
     ['refuses a mode that is not offered', {}, { mode: 'heat' }, 'cool', null],
   ]) {
     test(behaviour, () => {
@@ -151,6 +158,28 @@ describe('setting a climate mode', () => {
       assert.deepEqual(thermostat.sendSetting('mode', mode), [expectedCommand]);
     });
   }
+});
+
+describe('a thermostat with a boost switch', () => {
+  const configs = {
+    'climate/hall': createClimateConfig(),
+    'switch/boost_heating': createControlConfig('boost'),
+  };
+
+  test('ends a boost when it is switched off', () => {
+    const thermostat = createTestAppliance(configs, { mode: 'heat', boost: 'ON' });
+
+    assert.deepEqual(thermostat.sendSetting('mode', 'off'), ['boost=OFF', 'mode=off']);
+  });
+
+  test('does not confirm a mode that a boost overrides', () => {
+    const thermostat = createTestAppliance(configs, { mode: 'heat', boost: 'OFF' });
+    thermostat.sendSetting('mode', 'auto');
+
+    thermostat.reportState({ boost: 'ON', mode: 'auto' });
+
+    assert.equal(thermostat.isSettingConfirmed, false);
+  });
 });
 
 describe('reading a climate mode', () => {

@@ -112,7 +112,11 @@ function isHeatingBlocked({ channels, hvacNames }, values) {
 export function listModeWrites(appliance, state, mode) {
   const { values } = state;
   if (mode === 'off') {
-    return [...listFrostExitWrites(appliance, state), createOffWrite(appliance, values)];
+    return [
+      ...listSwitchWrites(values, 'boost', false),
+      ...listFrostExitWrites(appliance, state),
+      createOffWrite(appliance, values),
+    ];
   }
   if (isEmulatedMode(appliance, mode) && isHeatingBlocked(appliance, values)) return [];
 

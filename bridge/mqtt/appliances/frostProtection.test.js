@@ -292,4 +292,19 @@ describe('a suspension whose every request is sent twice', () => {
 
     fc.assert(property, { seed: 1, numRuns: 1000 });
   });
+
+  test('has each request confirmed', () => {
+    const property = fc.property(scenarios, ({ presetModes, mode, setpoint, suspendingMode }) => {
+      const rawState = { mode, preset: presetModes[0], setpoint };
+      const thermostat = createThermostat({ modes, preset_modes: presetModes }, rawState);
+      const priorMode = thermostat.readings.mode;
+
+      for (const value of [suspendingMode, suspendingMode, priorMode, priorMode]) {
+        thermostat.applySetting('mode', value);
+        assert.equal(thermostat.isSettingConfirmed, true);
+      }
+    });
+
+    fc.assert(property, { seed: 1, numRuns: 1000 });
+  });
 });

@@ -6,7 +6,7 @@ const KIND_PATTERNS = [
   ['heatPump', /heat[ _-]?pump/i],
 ];
 
-const ROOM_HEATER_PATTERN = /(?<!water[ _-])heater|heating[ _-]panel|convector/i;
+const ROOM_HEATER_PATTERN = /(?<!water[ -])\bheater|heating[ _-]panel|convector/i;
 
 /** `air_to_water` is not hot water: `water` counts only as the whole ID. */
 export function isHotWaterEntity({ component, objectId, config }) {

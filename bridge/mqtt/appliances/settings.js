@@ -7,7 +7,13 @@ import {
   readFanSpeed,
   selectFanValues,
 } from './fanSpeeds.js';
-import { addSnapshot, createSnapshot, findSnapshot, markSnapshotStale } from './modeMemory.js';
+import {
+  addSnapshot,
+  commitReportedChanges,
+  createSnapshot,
+  findSnapshot,
+  markSnapshotStale,
+} from './modeMemory.js';
 import {
   convertToDeviceSetpoint,
   createSetpointWrite,
@@ -82,14 +88,21 @@ function listWrites(appliance, state, mode) {
 
 function planMode(appliance, state, mode) {
   if (!appliance.modes.includes(mode)) return null;
-  const memory = { ...state.memory, setpoints: addCurrentSetpoint(appliance, state) };
-  const writes = listWrites(appliance, { ...state, memory }, mode);
+  const setpoints = addCurrentSetpoint(appliance, state);
+  const writes = listWrites(appliance, { ...state, memory: { ...state.memory, setpoints } }, mode);
   if (writes.length === 0) return null;
-  return createPlan(writes, {
-    ...memory,
-    snapshots: addSnapshot(state, mode),
-    pendingMode: { mode, writes },
-  });
+
+  const snapshots = addSnapshot(state, mode);
+  const memory = { ...state.memory, setpoints, snapshots, pendingMode: { mode, writes } };
+  // A value that was not written, such as a boost started at the wall, can still override the mode.
+  const isConfirmed = (values) => {
+    const nextState = { values, memory: commitReportedChanges(memory, values) };
+    return (
+      areWritesReported(writes, values) &&
+      appliance.modeRules.readMode(appliance, nextState) === mode
+    );
+  };
+  return { writes, memory, isConfirmed };
 }
 
 const PLANNERS_BY_FIELD = { setpointC: planSetpoint, mode: planMode, fanSpeed: planFanSpeed };

@@ -10,7 +10,7 @@ import {
 /** A device with one of these sensors, or such a model, is in soil, in water or outdoors. */
 const NON_ROOM_CLASSES = ['moisture', 'conductivity', 'ph', 'water', 'wind_speed', 'precipitation'];
 const NON_ROOM_MODEL_PATTERN =
-  /\b(soil|plant|flower|pool|outdoor|tank|stove|meter|water (level|quality)|pressure monitor)\b/i;
+  /\b(soil|plant|flower|pool|outdoor|tank|stove|chlorine|water (level|meter|quality)|pressure monitor)\b/i;
 
 const TANK_SENSOR_PATTERN = /(^|_)(dhw|hot_water)(_tank)?_temp(erature)?$/;
 
