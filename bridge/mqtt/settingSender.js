@@ -14,6 +14,15 @@ function createMessages({ channels }, writes) {
   }
 }
 
+/**
+ * Zigbee2MQTT handles commands concurrently, so a preset that writes a setpoint of its own can still
+ * replace the one sent after it. Few hvac modes do that, so only frost protection allows for it.
+ */
+function isSetpointResendNeeded(writes, value) {
+  const channelNames = value === 'frostProtection' ? ['preset', 'mode'] : ['preset'];
+  return writes.some(({ channel }) => channelNames.includes(channel));
+}
+
 /** Sends settings to devices. MQTT devices acknowledge nothing: only their state confirms. */
 export class SettingSender {
   #options;
@@ -50,10 +59,7 @@ export class SettingSender {
     if (plan.isConfirmed(device.getState().values)) {
       device.reportValues({}, true);
     } else if (await this.#waitForConfirmation(device, plan)) {
-      // Zigbee2MQTT handles commands concurrently, so a preset can still replace the setpoint.
-      if (plan.writes.some(({ channel }) => channel === 'preset')) {
-        this.#resendSetpoint(device, plan.writes);
-      }
+      if (isSetpointResendNeeded(plan.writes, value)) this.#resendSetpoint(device, plan.writes);
     } else {
       throw createSettingError('unconfirmed', `${localId} did not report ${field} ${value}`);
     }

@@ -126,6 +126,16 @@ describe('applySetting', () => {
     const { broker, driver } = await startHome(context, { config: { preset_modes: ['manual'] } });
     await broker.publishRetained('preset', 'manual');
 
+    await Promise.all([applyMode(driver, 'eco'), confirmSetpoint(broker, '17')]);
+
+    await waitUntil(
+      () => broker.clientMessages.filter(({ payload }) => payload === '17').length === 2,
+    );
+  });
+
+  test('repeats a frost setpoint that was sent along with an hvac mode', async (context) => {
+    const { broker, driver } = await startHome(context);
+
     await Promise.all([applyMode(driver, 'frostProtection'), confirmSetpoint(broker, '7')]);
 
     await waitUntil(

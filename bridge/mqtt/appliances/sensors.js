@@ -20,7 +20,9 @@ const AIR_QUALITY_CLASSES = { co2ppm: 'carbon_dioxide', pm25: 'pm25', aqi: 'aqi'
 const NON_ROOM_PATTERNS = [
   /outdoor|outside|\bsoil/,
   // Ducts, pipes and tanks.
-  /supply|exhaust|fresh|flow|return|water|collector|cylinder|tank|boiler(?! room)/,
+  /supply|exhaust|fresh|flue|flow|return|water|cylinder|tank|pool/,
+  // Heat generators.
+  /collector|heat ?source|boiler(?! room)/,
   // Computed values.
   /dew ?point|humidex|heat index|wind ?chill|apparent|target|set ?point/,
   // Electronics.
