@@ -130,6 +130,13 @@ describe('setting a climate mode', () => {
       'cool',
       ['preset=on', 'mode=cool'],
     ],
+    [
+      'leaves a preset before it starts the schedule',
+      { preset_modes: ['boost'] },
+      { mode: 'heat', preset: 'boost' },
+      'auto',
+      ['preset=none', 'mode=auto'],
+    ],
     ['refuses a mode that is not offered', {}, { mode: 'heat' }, 'cool', null],
   ]) {
     test(behaviour, () => {
@@ -170,6 +177,12 @@ describe('a thermostat with a boost switch', () => {
     const thermostat = createTestAppliance(configs, { mode: 'heat', boost: 'ON' });
 
     assert.deepEqual(thermostat.sendSetting('mode', 'off'), ['boost=OFF', 'mode=off']);
+  });
+
+  test('stops cooling for a boost', () => {
+    const thermostat = createTestAppliance(configs, { mode: 'cool' });
+
+    assert.deepEqual(thermostat.sendSetting('mode', 'boost'), ['mode=heat', 'boost=ON']);
   });
 
   test('does not confirm a mode that a boost overrides', () => {

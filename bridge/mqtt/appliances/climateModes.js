@@ -12,6 +12,12 @@ import { areWritesReported } from './writes.js';
 /** EMS-ESP translates the options of a heat pump's mode, so only their indexes are known. */
 const HEAT_PUMP_MODES_BY_INDEX = ['heat', 'cool', 'auto', 'cool'];
 
+/** @returns {string|null} The mode that the reported hvac mode stands for on this model. */
+export function readHvacMode({ hvacNames }, values) {
+  return findOptionMode(hvacNames, values.mode);
+}
+
+/** @returns {string|undefined} The hvac mode that stands for `mode`, in the device's spelling. */
 export function findHvacMode({ channels, hvacNames }, mode) {
   return findOption(channels.mode.options, hvacNames[mode] ?? []);
 }
@@ -76,9 +82,12 @@ function isStoredModeActive(appliance, state) {
  * An absence restores the mode that was read before it, so a running device always reads as a mode
  * that can be set: `dry` and `fan_only` as cool, a thermostat without hvac modes as comfort.
  */
-function readRunningMode({ channels, hvacNames, modes }, values) {
-  if (!(channels.mode.stateTopic ? values.mode : values.setpoint)) return null;
-  const hvacMode = findOptionMode(hvacNames, values.mode);
+function readRunningMode(appliance, values) {
+  const { channels, modes } = appliance;
+  const hasReported = channels.mode.stateTopic ? values.mode : values.setpoint;
+  if (!hasReported) return null;
+
+  const hvacMode = readHvacMode(appliance, values);
   const candidates = hvacMode ? [hvacMode] : ['cool', 'heat'];
   if (hvacMode !== 'cool') candidates.push('comfort');
   return candidates.find((mode) => modes.includes(mode)) ?? hvacMode;
@@ -87,7 +96,7 @@ function readRunningMode({ channels, hvacNames, modes }, values) {
 /** @returns {string|null} */
 export function readMode(appliance, state) {
   const { values, memory } = state;
-  const hvacMode = findOptionMode(appliance.hvacNames, values.mode);
+  const hvacMode = readHvacMode(appliance, values);
   if (hvacMode === 'off' || values.power === false) return 'off';
   if (hvacMode === 'boost' || values.boost) return 'boost';
   if (isHeatPumpCooling(appliance, values)) {

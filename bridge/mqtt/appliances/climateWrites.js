@@ -1,4 +1,3 @@
-import { findOptionMode } from '../channels.js';
 import {
   createEmulatedSetpointWrite,
   findHeatPumpOption,
@@ -6,6 +5,7 @@ import {
   findRegulatingMode,
   isEmulatedMode,
   isHeatPumpCooling,
+  readHvacMode,
 } from './climateModes.js';
 import {
   findManualPreset,
@@ -41,7 +41,7 @@ function listPresetExitWrites(appliance, { preset }, mode) {
 /** The hvac mode is left alone when the preset can take effect in it. */
 function listPresetWrites(appliance, state, mode) {
   const compatibleModes = mode === 'frostProtection' ? ['heat', 'auto'] : ['heat', 'auto', 'cool'];
-  const hvacMode = findOptionMode(appliance.hvacNames, state.values.mode);
+  const hvacMode = readHvacMode(appliance, state.values);
   const isCompatible = state.mode === mode || compatibleModes.includes(hvacMode);
   return [
     ...(isCompatible ? [] : listRegulatingWrites(appliance)),
@@ -71,23 +71,40 @@ function listStoredSetpointWrites(appliance, { values, memory }, mode) {
   ];
 }
 
-function listHvacWrites(appliance, state, mode) {
+/** The hvac mode that stands for `mode` or, where none does, one that starts the device. */
+function listHvacModeWrites(appliance, values, mode) {
   const hvacMode = findHvacMode(appliance, mode);
-  const isOff = findOptionMode(appliance.hvacNames, state.values.mode) === 'off';
-  const startWrites = isOff ? listRegulatingWrites(appliance) : [];
-  if (mode === 'boost' && !hvacMode) return [...startWrites, { channel: 'boost', value: true }];
+  if (hvacMode) return [{ channel: 'mode', value: hvacMode }];
+  return readHvacMode(appliance, values) === 'off' ? listRegulatingWrites(appliance) : [];
+}
+
+function listHvacWrites(appliance, state, mode) {
+  const modeWrites = listHvacModeWrites(appliance, state.values, mode);
+  const presetWrites = listPresetExitWrites(appliance, state.values, mode);
   return [
     ...(findHeatPumpOption(appliance, mode) ? [createHeatPumpWrite(appliance, mode)] : []),
-    ...(hvacMode ? [{ channel: 'mode', value: hvacMode }] : startWrites),
-    ...listPresetExitWrites(appliance, state.values, mode),
+    // On some valves any preset ends the schedule.
+    ...(mode === 'auto' ? [...presetWrites, ...modeWrites] : [...modeWrites, ...presetWrites]),
     ...listStoredSetpointWrites(appliance, state, mode),
+  ];
+}
+
+/** The switch has no effect on a device that is off or cooling. */
+function listBoostSwitchWrites(appliance, { values }) {
+  const isHeatingStopped = ['off', 'cool'].includes(readHvacMode(appliance, values));
+  return [
+    ...(isHeatingStopped ? listRegulatingWrites(appliance) : []),
+    { channel: 'boost', value: true },
   ];
 }
 
 function listRunningWrites(appliance, state, mode) {
   if (findPreset(appliance.presets, mode)) return listPresetWrites(appliance, state, mode);
   if (isEmulatedMode(appliance, mode)) return listEmulatedWrites(appliance, state, mode);
-  return listHvacWrites(appliance, state, mode);
+  const isBoostSwitch = mode === 'boost' && !findHvacMode(appliance, mode);
+  return isBoostSwitch
+    ? listBoostSwitchWrites(appliance, state)
+    : listHvacWrites(appliance, state, mode);
 }
 
 /** A device that is off already gets the write that it reports, so that nothing else changes. */
@@ -102,9 +119,10 @@ function createOffWrite(appliance, values) {
 }
 
 /** True when the device is off or cooling, and has no command that would make it heat. */
-function isHeatingBlocked({ channels, hvacNames }, values) {
+function isHeatingBlocked(appliance, values) {
+  const { channels } = appliance;
   if (channels.mode.options.length > 0) return false;
-  const hvacMode = findOptionMode(hvacNames, values.mode);
+  const hvacMode = readHvacMode(appliance, values);
   return hvacMode === 'cool' || (hvacMode === 'off' && !channels.power);
 }
 
