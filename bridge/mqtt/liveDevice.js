@@ -3,10 +3,11 @@ import { commitReportedChanges, markSnapshotStale } from './appliances/modeMemor
 import { computeReadings } from './appliances/readings.js';
 import { isAvailable } from './availability.js';
 import { readChannel } from './channels.js';
+import { ExpiryTimers } from './expiryTimers.js';
 
 /**
- * An appliance with what it has reported. Emits `report` with `{ values, isRetained }`, where
- * `values` are those of one message by channel name, and `onlineChange`.
+ * An appliance with what it has reported. Emits `onlineChange`, and `report` with
+ * `{ values, isLive }`: the new values by channel name, and whether the device has just sent them.
  */
 export class LiveDevice extends EventEmitter {
   /** @type {import('./appliances/appliances.js').Appliance} */
@@ -22,8 +23,7 @@ export class LiveDevice extends EventEmitter {
   #hasLiveState = false;
   /** The mode of the last unretained state since the device came online. */
   #lastLiveMode = null;
-  #expiryTimers = new Map();
-  #expiredChannelNames = new Set();
+  #expiryTimers = new ExpiryTimers((name) => this.#expireValue(name));
   #hasLoggedTemplateError = false;
 
   constructor(appliance, { memoryStore, logger }) {
@@ -36,6 +36,7 @@ export class LiveDevice extends EventEmitter {
     this.#updateOnline();
   }
 
+  /** @returns {import('./appliances/appliances.js').ApplianceState} */
   getState() {
     return { values: this.#values, memory: this.#memoryStore.getMemory(this.appliance.localId) };
   }
@@ -84,23 +85,28 @@ export class LiveDevice extends EventEmitter {
       this.#values[name] = value;
       if (channel.isAvailability) this.#latestAvailability = value;
       else stateValues[name] = value;
-      this.#restartExpiry(name, channel.expiryMs);
+      this.#expiryTimers.restartTimer(name, channel.expiryMs);
     }
     const hasState = Object.keys(stateValues).length > 0;
     this.#hasLiveState ||= hasState && !isRetained;
     this.#updateOnline();
-    if (hasState) this.reportValues(stateValues, isRetained);
+    if (hasState) this.#reportValues({ values: stateValues, isLive: !isRetained });
   }
 
-  /** Commits the pending changes that the current values confirm, then emits `report`. */
-  reportValues(values, isRetained) {
-    this.#updateMemory((memory) => commitReportedChanges(memory, this.#values));
-    if (!isRetained) this.#trackMode();
-    this.emit('report', { values, isRetained });
+  /** For a command whose values the device holds already, so that no report may follow it. */
+  confirmHeldValues() {
+    this.#reportValues({ values: {}, isLive: false });
   }
 
   stopTimers() {
-    for (const timer of this.#expiryTimers.values()) clearTimeout(timer);
+    this.#expiryTimers.stopTimers();
+  }
+
+  /** Commits the pending changes that the current values confirm, then emits `report`. */
+  #reportValues({ values, isLive }) {
+    this.#updateMemory((memory) => commitReportedChanges(memory, this.#values));
+    if (isLive) this.#trackMode();
+    this.emit('report', { values, isLive });
   }
 
   #updateMemory(computeMemory) {
@@ -132,20 +138,10 @@ export class LiveDevice extends EventEmitter {
     }
   }
 
-  #restartExpiry(name, expiryMs) {
-    clearTimeout(this.#expiryTimers.get(name));
-    this.#expiredChannelNames.delete(name);
-    if (expiryMs > 0) {
-      const timer = setTimeout(() => this.#expireValue(name), expiryMs);
-      this.#expiryTimers.set(name, timer);
-    }
-  }
-
   #expireValue(name) {
     this.#values[name] = null;
-    this.#expiredChannelNames.add(name);
     this.#updateOnline();
-    this.reportValues({ [name]: null }, true);
+    this.#reportValues({ values: { [name]: null }, isLive: false });
   }
 
   #listStateChannelNames() {
@@ -153,11 +149,6 @@ export class LiveDevice extends EventEmitter {
     return Object.keys(channels).filter(
       (name) => channels[name].stateTopic && !channels[name].isAvailability,
     );
-  }
-
-  #isExpired() {
-    const names = this.#expiredChannelNames;
-    return names.size > 0 && this.#listStateChannelNames().every((name) => names.has(name));
   }
 
   #isAvailable() {
@@ -172,7 +163,8 @@ export class LiveDevice extends EventEmitter {
   }
 
   #updateOnline() {
-    const isOnline = !this.isRemoved && !this.#isExpired() && this.#isAvailable();
+    const isExpired = this.#expiryTimers.areAllExpired(this.#listStateChannelNames());
+    const isOnline = !this.isRemoved && !isExpired && this.#isAvailable();
     if (isOnline === this.isOnline) return;
     this.isOnline = isOnline;
     this.#lastLiveMode = null;

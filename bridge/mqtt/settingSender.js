@@ -57,7 +57,7 @@ export class SettingSender {
     for (const message of messages) connection.publishMessage(message);
 
     if (plan.isConfirmed(device.getState().values)) {
-      device.reportValues({}, true);
+      device.confirmHeldValues();
     } else if (await this.#waitForConfirmation(device, plan)) {
       if (isSetpointResendNeeded(plan.writes, value)) this.#resendSetpoint(device, plan.writes);
     } else {
@@ -110,8 +110,8 @@ export class SettingSender {
   #waitForConfirmation(device, plan) {
     return new Promise((resolve) => {
       const liveValues = { ...device.getState().values };
-      const handleReport = ({ values, isRetained }) => {
-        if (!isRetained && plan.isConfirmed(Object.assign(liveValues, values))) finishWait(true);
+      const handleReport = ({ values, isLive }) => {
+        if (isLive && plan.isConfirmed(Object.assign(liveValues, values))) finishWait(true);
       };
       const finishWait = (isConfirmed) => {
         clearTimeout(timer);

@@ -31,7 +31,15 @@ import {
  */
 
 /**
- * @typedef {object} ModeRules Pure functions of an appliance and its state `{ values, memory }`.
+ * @typedef {object} ApplianceState
+ * @property {Record<string, unknown>} values The last report of each channel, in the device's own
+ *   spelling and unit. `values.mode` is the raw hvac mode or option, not one of MODES.
+ * @property {import('./modeMemory.js').ModeMemory} memory
+ * @property {string|null} [mode] While a setting is planned: the one of MODES that both amount to.
+ */
+
+/**
+ * @typedef {object} ModeRules Pure functions of an Appliance and its ApplianceState.
  * @property {Function} readMode Gives the mode that the device is in, or null.
  * @property {Function} listModeWrites Gives the writes that enter a mode.
  * @property {Function} listRestoreWrites Gives the writes that bring back a snapshot.

@@ -70,6 +70,7 @@ export function canSetMode(appliance, mode) {
   );
 }
 
+/** True while the device holds the setpoint of the emulated mode that the bridge last set. */
 function isStoredModeActive(appliance, state) {
   const { values, memory } = state;
   if (!isEmulatedMode(appliance, memory.mode)) return false;
@@ -93,7 +94,10 @@ function readRunningMode(appliance, values) {
   return candidates.find((mode) => modes.includes(mode)) ?? hvacMode;
 }
 
-/** @returns {string|null} */
+/**
+ * @returns {string|null} The first that applies of: off, boost, the preset's mode, the emulated mode
+ *   whose setpoint the device still holds, and the hvac mode.
+ */
 export function readMode(appliance, state) {
   const { values, memory } = state;
   const hvacMode = readHvacMode(appliance, values);
@@ -106,6 +110,7 @@ export function readMode(appliance, state) {
   const storedMode = isStoredModeActive(appliance, state) ? memory.mode : null;
   const presetMode = getPresetMode(values.preset);
   if (isPermanentPreset(appliance.presets, values.preset)) {
+    // The preset could not be left, so the mode that the bridge set takes precedence over it.
     if (storedMode === 'frostProtection') return storedMode;
     if (presetMode === 'comfort' && hvacMode && hvacMode === memory.mode) return hvacMode;
   }

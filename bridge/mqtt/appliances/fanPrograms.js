@@ -37,7 +37,8 @@ export function selectFanProgram(appliance, { values, memory }, speed) {
   if (runningProgram && speed <= LOW_FAN_SPEED) return runningProgram;
 
   const isResumed = isDeepStrictEqual(runningProgram, memory.fanProgram);
-  const isTurnedDown = !runningProgram && readFanSpeed(appliance, values) <= LOW_FAN_SPEED;
+  const currentSpeed = readFanSpeed(appliance, values) ?? 0;
+  const isTurnedDown = !runningProgram && currentSpeed <= LOW_FAN_SPEED;
   const isOtherSpeedChosen = speed > LOW_FAN_SPEED && speed !== memory.fanProgram?.speed;
   return (isResumed || isTurnedDown) && !isOtherSpeedChosen ? memory.fanProgram : undefined;
 }

@@ -39,7 +39,7 @@ export function findSnapshot({ snapshots }, mode) {
  * A snapshot is taken once for each suspension: a repeated or retried request, or one that follows
  * a power cut, finds the device already changed.
  *
- * @param {{ mode: string|null, values: object, memory: ModeMemory }} state
+ * @param {import('./appliances.js').ApplianceState} state
  * @param {string} requestedMode
  * @returns {ModeMemory['snapshots']} The snapshots to keep before `requestedMode` is sent.
  */
@@ -61,6 +61,7 @@ export function markSnapshotStale(memory, mode) {
   return { ...memory, snapshots: { ...memory.snapshots, [mode]: { ...snapshot, isStale: true } } };
 }
 
+/** A running mode ends both suspensions. Off keeps its own snapshot, to be switched on again. */
 function selectSnapshots(snapshots, confirmedMode) {
   if (confirmedMode === 'frostProtection') return snapshots;
   return confirmedMode === 'off' && snapshots.off?.mode !== 'off' ? { off: snapshots.off } : {};

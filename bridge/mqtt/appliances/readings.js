@@ -10,7 +10,7 @@ const MAX_PM25 = 10_000;
 
 /**
  * @param {import('./appliances.js').Appliance} appliance
- * @param {{ values: object, memory: import('./modeMemory.js').ModeMemory }} state
+ * @param {import('./appliances.js').ApplianceState} state
  * @returns {object} Every DeviceState field. No field is derived from an impossible value.
  */
 export function computeReadings(appliance, state) {

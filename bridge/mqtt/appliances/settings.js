@@ -109,7 +109,7 @@ const PLANNERS_BY_FIELD = { setpointC: planSetpoint, mode: planMode, fanSpeed: p
 
 /**
  * @param {import('./appliances.js').Appliance} appliance
- * @param {{ values: object, memory: import('./modeMemory.js').ModeMemory }} state
+ * @param {import('./appliances.js').ApplianceState} state
  * @param {{ field: string, value: string }} setting
  * @returns {Plan|null} Null when the appliance cannot take the value.
  */
