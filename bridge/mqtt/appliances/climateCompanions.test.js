@@ -111,3 +111,20 @@ describe("a fan on a thermostat's device", () => {
     );
   });
 });
+
+describe('a power switch that had not reported before off', () => {
+  test('is switched on again by the earlier mode', () => {
+    const configs = {
+      'climate/hall': createClimateConfig({ modes: ['heat'] }),
+      'switch/switch_state': createControlConfig('power'),
+    };
+    const thermostat = createTestAppliance(configs, { mode: 'heat', setpoint: 21 });
+    thermostat.applySetting('mode', 'off');
+
+    assert.deepEqual(thermostat.sendSetting('mode', 'heat'), [
+      'power=ON',
+      'mode=heat',
+      'setpoint=21',
+    ]);
+  });
+});

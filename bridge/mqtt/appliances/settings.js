@@ -20,7 +20,7 @@ import {
   getOwnSetpointRange,
   getSetpointChannelName,
 } from './temperatures.js';
-import { areWritesReported } from './writes.js';
+import { areWritesReported, listSwitchWrites } from './writes.js';
 
 /**
  * @typedef {object} Plan
@@ -81,9 +81,12 @@ function listWrites(appliance, state, mode) {
   // A repeated restore sends the same raw values again, not the default ones of its mode.
   const isRepeated = mode === state.mode && mode === memory.mode && isSetpointAdjustable(mode);
   const snapshot = findSnapshot(memory, mode) ?? (isRepeated ? createSnapshot(state) : null);
-  return snapshot
-    ? listRestoreWrites(appliance, state, snapshot)
-    : listModeWrites(appliance, state, mode);
+  if (!snapshot) return listModeWrites(appliance, state, mode);
+
+  // A power switch that first reported during the suspension is missing from the snapshot.
+  const isPowerUnknown = mode !== 'off' && typeof snapshot.values.power !== 'boolean';
+  const powerWrites = isPowerUnknown ? listSwitchWrites(state.values, 'power', true) : [];
+  return [...powerWrites, ...listRestoreWrites(appliance, state, snapshot)];
 }
 
 function planMode(appliance, state, mode) {
