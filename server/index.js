@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@inglenook/domain/durations';
 import { importCities } from './cities/cityImport.js';
 import { parseConfig } from './config.js';
 import { migrateDatabase } from './database/migrate.js';
@@ -5,6 +6,14 @@ import { createPool } from './database/pool.js';
 import { createLogger } from './logger.js';
 import { createMailer } from './mail/mailer.js';
 import { startServer } from './startServer.js';
+
+// A silent database would otherwise hold the process until its queries have timed out.
+const STOP_TIMEOUT_MS = 20 * SECOND_MS;
+
+function exitWithError(message) {
+  process.stderr.write(`${message}\n`);
+  process.exit(1);
+}
 
 async function runServer() {
   const config = parseConfig(process.env);
@@ -23,6 +32,10 @@ async function runServer() {
   });
   logger.info({ url }, 'server listening');
   logger.info({ signal: await stopSignal }, 'server stopping');
+  setTimeout(
+    () => exitWithError(`stopping exceeded ${STOP_TIMEOUT_MS} ms`),
+    STOP_TIMEOUT_MS,
+  ).unref();
   await stopServer();
   await pool.end();
 }
@@ -30,6 +43,5 @@ async function runServer() {
 try {
   await runServer();
 } catch (error) {
-  process.stderr.write(`${error.message || error.code}\n`);
-  process.exit(1);
+  exitWithError(error.message || error.code);
 }
