@@ -6,8 +6,8 @@ import { createBridgeEvent, createSiteEvent, publishEvents } from '../realtime/e
 import { insertCommands, supersedeCommands } from './commandQueries.js';
 
 /** @param {object} result A row of a query that resolves commands. */
-export function createResultEvent(result) {
-  return createSiteEvent(result.siteId, 'commandResult', result);
+export function createResultEvent({ siteId, id, deviceId, field, status, reason }) {
+  return createSiteEvent(siteId, 'commandResult', { id, deviceId, field, status, reason });
 }
 
 // Most fields have no pending command, and then one statement is enough.

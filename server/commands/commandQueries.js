@@ -66,6 +66,22 @@ export function listPendingCommands(database, bridgeId) {
   );
 }
 
+/** The inner LIMIT makes PostgreSQL look each device up, and not scan the commands of all sites. */
+export async function hasPendingCommand(database, bridgeId) {
+  const command = await queryRow(
+    database,
+    `SELECT command.id
+     FROM devices
+     CROSS JOIN LATERAL (
+       SELECT id FROM commands WHERE device_id = devices.id AND status = 'pending' LIMIT 1
+     ) AS command
+     WHERE bridge_id = $1
+     LIMIT 1`,
+    [bridgeId],
+  );
+  return command !== null;
+}
+
 /**
  * @returns {Promise<object[]>} The inserted Commands, with their `sequenceNumber`: those whose field
  *   had no pending one.
@@ -105,7 +121,7 @@ export function resolveCommand(database, { bridgeId, id, status, reason, now }) 
      SET status = $3, reason = $4, resolved_at = $5
      FROM devices
      WHERE devices.id = device_id AND bridge_id = $1 AND commands.id = $2 AND status = 'pending'
-     RETURNING ${RESULT_COLUMNS}`,
+     RETURNING ${RESULT_COLUMNS}, source`,
     [bridgeId, id, status, reason, now],
   );
 }

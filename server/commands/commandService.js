@@ -69,6 +69,9 @@ export function getCommand({ pool }, { accountId, commandId }) {
 /**
  * Handles `commandResult`. The state is stored even when the command has timed out or was
  * superseded, since it is what the device now does.
+ *
+ * @returns {Promise<object | null>} The result, with the command's `source`; null unless the
+ *   command was pending.
  */
 export function recordCommandResult({ pool, clock }, { bridgeId }, { id, status, reason, state }) {
   const now = clock.getNow();
@@ -78,6 +81,7 @@ export function recordCommandResult({ pool, clock }, { bridgeId }, { id, status,
       state ? saveStateReports(transaction, [buildStateReport(bridgeId, state, now)]) : [],
     ]);
     await publishEvents(transaction, [...stateEvents, ...results.map(createResultEvent)]);
+    return results[0] ?? null;
   });
 }
 

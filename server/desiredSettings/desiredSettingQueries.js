@@ -1,12 +1,14 @@
 import { queryRows } from '../database/query.js';
 
+const SETTING_COLUMNS = `device_id, field, value, source, absence_id, slot_key, apply_at, status,
+  pending_since, resolved_at, attempt_count, next_attempt_at, is_command_required, deviated_at,
+  reapply_until`;
+
 /** @returns {Promise<import('@inglenook/domain/desiredSettings').DesiredSetting[]>} */
 export function listDesiredSettings(database, siteIds) {
   return queryRows(
     database,
-    `SELECT device_id, field, value, source, absence_id, slot_key, apply_at, status, pending_since,
-            resolved_at, attempt_count, next_attempt_at, is_command_required, deviated_at,
-            reapply_until,
+    `SELECT ${SETTING_COLUMNS},
             (
               SELECT json_build_object('id', id, 'value', value, 'source', source, 'status', status)
               FROM commands
@@ -16,6 +18,31 @@ export function listDesiredSettings(database, siteIds) {
      JOIN devices ON devices.id = device_id
      WHERE site_id = ANY ($1)`,
     [siteIds],
+  );
+}
+
+/**
+ * The inner LIMIT makes PostgreSQL look each device up, and not scan the settings of all sites.
+ *
+ * @returns {Promise<object[]>} The DesiredSettings of online devices whose first command is due, at
+ *   most one per device, with `localId` and `siteId`.
+ */
+export function listUnsentSettings(database, bridgeId, { now, maxCount }) {
+  return queryRows(
+    database,
+    `SELECT desired.*, local_id, site_id
+     FROM devices
+     CROSS JOIN LATERAL (
+       SELECT ${SETTING_COLUMNS}
+       FROM desired_settings
+       WHERE device_id = devices.id AND status = 'pending' AND command_id IS NULL
+         AND attempt_count = 0 AND next_attempt_at <= $2
+       LIMIT 1
+     ) AS desired
+     WHERE bridge_id = $1 AND online
+     ORDER BY local_id
+     LIMIT $3`,
+    [bridgeId, now, maxCount],
   );
 }
 

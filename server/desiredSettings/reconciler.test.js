@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
 import { COMMAND_TIMEOUT_MS } from '@inglenook/domain/commands';
-import { MINUTE_MS, SECOND_MS } from '@inglenook/domain/durations';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@inglenook/domain/durations';
+import { suspendPlanning } from '../planning/planningQueries.js';
 import { createAbsentHome, listProblems } from '../testing/absences.js';
 import { createPlanningHome } from '../testing/planningHome.js';
 import { startTestServer } from '../testing/testServer.js';
@@ -13,10 +14,10 @@ function buildRadiators(count) {
   return Array.from({ length: count }, (_, index) => ({ localId: `radiator${index}` }));
 }
 
-async function createUnacknowledgedHome(devices) {
+async function createUnacknowledgedHome(devices, absence) {
   const home = await createPlanningHome(server, devices);
   home.bridge.isAcknowledging = false;
-  await home.createAbsence();
+  await home.createAbsence(absence);
   return home;
 }
 
@@ -102,6 +103,63 @@ describe('sending', () => {
 
     assert.equal((await home.getAbsence()).deviceCount, 0);
     assert.deepEqual(await listProblems(server, home), []);
+  });
+});
+
+describe('sending between planning runs', () => {
+  /** The bridge has 5 of 13 commands, and the site gets no more planning runs. */
+  async function createSuspendedHome(absence) {
+    const home = await createUnacknowledgedHome(buildRadiators(13), absence);
+    // A run that is still in progress would end the suspension.
+    await server.runJobs();
+    await suspendPlanning(server.pool, home.siteId, home.getTime(23));
+    return home;
+  }
+
+  async function acknowledgeCommands({ bridge }, commandCount) {
+    for (const command of bridge.listPayloads('command').slice(0, commandCount)) {
+      await bridge.sendAcknowledgement(command);
+    }
+    await bridge.flushEvents();
+  }
+
+  function countCommandedDevices(home) {
+    return new Set(home.listCommands()).size;
+  }
+
+  test('sends the next 5 settings when the bridge has answered 5', async () => {
+    const home = await createSuspendedHome();
+
+    await acknowledgeCommands(home, 5);
+
+    assert.equal(countCommandedDevices(home), 10);
+  });
+
+  test('sends nothing while a command is pending', async () => {
+    const home = await createSuspendedHome();
+
+    await acknowledgeCommands(home, 4);
+
+    assert.equal(countCommandedDevices(home), 5);
+  });
+
+  test('sends no frost protection after returnAt', async () => {
+    const home = await createSuspendedHome({ returnHours: SECOND_MS / HOUR_MS });
+    await server.advanceClock(SECOND_MS);
+
+    await acknowledgeCommands(home, 5);
+
+    assert.equal(countCommandedDevices(home), 5);
+  });
+
+  test('sends nothing after a reconnection, since the bridge may have run its plan', async () => {
+    const home = await createSuspendedHome();
+    await home.bridge.disconnect();
+    await home.reconnectBridge();
+
+    await acknowledgeCommands(home, 5);
+
+    assert.equal(countCommandedDevices(home), 5);
   });
 });
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 // A radio network drops commands that arrive in a burst.
-const MAX_PENDING_COMMAND_COUNT = 5;
+export const MAX_PENDING_COMMAND_COUNT = 5;
 
 /** Sending at once supersedes the outdated command, which a reconnection would deliver. */
 function hasOutdatedCommand(desired) {

@@ -1,4 +1,4 @@
-import { queryRows } from '../database/query.js';
+import { queryRow, queryRows } from '../database/query.js';
 
 /** `isSynced` means that the bridge is connected and has answered on this very connection. */
 export function listPlanningBridges(database, siteIds) {
@@ -27,6 +27,20 @@ export function listBridgePlans(database, siteIds) {
      WHERE site_id = ANY ($1)`,
     [siteIds],
   );
+}
+
+/** @returns {Promise<boolean>} Whether planning has handled this connection and every deadline. */
+export async function isPlanningUpToDate(database, { bridgeId, connectionNumber }, now) {
+  const plan = await queryRow(
+    database,
+    `SELECT (SELECT next_run_at FROM site_plans WHERE site_id = bridges.site_id)
+     FROM bridge_syncs
+     JOIN bridge_plans USING (bridge_id, sync_count)
+     JOIN bridges ON bridges.id = bridge_id
+     WHERE bridge_id = $1 AND connection_number = $2`,
+    [bridgeId, connectionNumber],
+  );
+  return plan !== null && plan.nextRunAt > now;
 }
 
 export async function upsertBridgePlans(database, plans) {

@@ -37,6 +37,11 @@ export function lockSite(transaction, accountId, siteId) {
   );
 }
 
+/** For work that no account has requested, so it checks no ownership. */
+export async function lockSiteById(transaction, siteId) {
+  await queryRows(transaction, 'SELECT FROM sites WHERE id = $1 FOR NO KEY UPDATE', [siteId]);
+}
+
 /** @returns {Promise<string[]>} The IDs of the locked sites. */
 export async function lockAccountSites(transaction, accountId) {
   const sites = await queryRows(
