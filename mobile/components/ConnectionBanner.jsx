@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { getLatestStateTime } from '../helpers/availability';
 import { useAccount } from '../hooks/useAccount';
 import { useConnectionStatus } from '../hooks/useConnection';
 import { useFormatters } from '../hooks/useFormatters';
@@ -9,20 +10,14 @@ import Banner from './Banner';
 
 const ICONS = { noNetwork: 'wifi-off', serverUnreachable: 'cloud-off-outline' };
 
-// ISO 8601 times in UTC sort chronologically as text.
-function selectLatestStateTime({ deviceStates }) {
-  return Object.values(deviceStates)
-    .map(({ ts }) => ts)
-    .sort()
-    .at(-1);
-}
-
 const ConnectionBanner = () => {
   const { t } = useTranslation('connection');
   const { formatDate } = useFormatters();
   const status = useConnectionStatus();
   const isVisible = useAccount() !== null && status !== 'online';
-  const latestStateTime = useSiteStore((state) => isVisible && selectLatestStateTime(state));
+  const latestStateTime = useSiteStore(
+    (state) => isVisible && getLatestStateTime(state.deviceStates),
+  );
   if (!isVisible) return null;
 
   const message = latestStateTime

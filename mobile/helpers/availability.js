@@ -14,3 +14,13 @@ export function getRoomAvailability(deviceAvailabilities) {
 export function getReadingColor(availability, liveColor = colors.text) {
   return availability === 'live' ? liveColor : colors.textSecondary;
 }
+
+/**
+ * @param {Record<string, object | null>} statesByDeviceId
+ * @returns {string | null} The newest `ts`; null without a state.
+ */
+export function getLatestStateTime(statesByDeviceId) {
+  const timestamps = Object.values(statesByDeviceId).flatMap((state) => state?.ts ?? []);
+  // ISO 8601 times in UTC sort chronologically as text.
+  return timestamps.sort().at(-1) ?? null;
+}

@@ -1,10 +1,11 @@
+import { FROST_RISK_BELOW_C } from '@inglenook/domain/notifications';
 import { summarizeRoom } from '@inglenook/domain/rooms';
-import { getRoomAvailability } from '../helpers/availability';
+import { getLatestStateTime, getRoomAvailability } from '../helpers/availability';
 import { useDeviceStates, useGetDeviceAvailability, useRoomDevices } from './useDevices';
 
 /**
- * @returns {object} The fields of `summarizeRoom`, the room's `availability`, one entry of
- *   `deviceAvailabilities` per device, and `ts`, the time of the room's newest state.
+ * @returns {object} The fields of `summarizeRoom`, `hasFrostRisk`, the room's `availability`, one
+ *   entry of `deviceAvailabilities` per device, and `ts`, the time of the room's newest state.
  */
 export function useRoomSummary(roomId) {
   const devices = useRoomDevices(roomId);
@@ -17,12 +18,13 @@ export function useRoomSummary(roomId) {
   const summarizedDevices = devices.filter(
     (device) => availability !== 'live' || getAvailability(device) !== 'bridgeUnreachable',
   );
-  const timestamps = Object.values(statesByDeviceId).flatMap((state) => state?.ts ?? []);
+  const summary = summarizeRoom(summarizedDevices, statesByDeviceId);
 
   return {
-    ...summarizeRoom(summarizedDevices, statesByDeviceId),
+    ...summary,
+    hasFrostRisk: summary.tempC !== null && summary.tempC < FROST_RISK_BELOW_C,
     availability,
     deviceAvailabilities,
-    ts: timestamps.sort().at(-1) ?? null,
+    ts: getLatestStateTime(statesByDeviceId),
   };
 }
