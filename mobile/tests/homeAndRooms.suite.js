@@ -53,6 +53,18 @@ describe('Home', () => {
     expect(await findButton('Study')).toHaveTextContent(/Mixed.*Set 16\.5°–19°/);
   });
 
+  it.each([
+    [4.9, true],
+    [5, false],
+    [null, false],
+  ])('for a room at %s °C, shows "Frost risk": %s', async (tempC, isWarningExpected) => {
+    openApp(server, await createStudy([{ readings: { tempC } }]));
+
+    const card = await findButton('Study');
+
+    expect(within(card).queryByText('Frost risk') !== null).toBe(isWarningExpected);
+  });
+
   it('shows readings of zero as 0', async () => {
     const devices = [
       { readings: { tempC: 0 } },
@@ -139,7 +151,7 @@ describe('Unreachable equipment', () => {
 
     await pressButton('Study');
 
-    expect(await findButton('Old')).toHaveTextContent(/Device offline.*3 minutes ago/);
+    expect(await findButton('Old')).toHaveTextContent(/Device offline.*As of 3 minutes ago/);
   });
 
   it('marks a room "Bridge unreachable" after 5 minutes without contact', async () => {

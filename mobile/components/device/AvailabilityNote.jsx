@@ -20,7 +20,7 @@ const AvailabilityNote = ({ availability, ts }) => {
   return (
     <View style={styles.note}>
       <Hint color={colors.accent}>{t(`availability.${availability}.title`)}</Hint>
-      {Boolean(ts) && <Hint>{formatAge(ts, nowMs)}</Hint>}
+      {Boolean(ts) && <Hint>{t('readingAge', { age: formatAge(ts, nowMs) })}</Hint>}
     </View>
   );
 };
