@@ -50,14 +50,14 @@ export function hasReadings({ temperatureRange }) {
 
 /**
  * @param {object[]} sites
- * @returns {{ attention: object[], normal: object[], noReadings: object[] }} `attention` is sorted
- *   by urgency; otherwise the order of `sites` is kept.
+ * @returns {{ attention: object[], noAlerts: object[], noReadings: object[] }} `attention` is
+ *   sorted by urgency; otherwise the order of `sites` is kept.
  */
 export function groupSites(sites) {
   const otherSites = sites.filter((site) => !needsAttention(site));
   return {
     attention: sites.filter(needsAttention).sort((a, b) => getUrgencyRank(a) - getUrgencyRank(b)),
-    normal: otherSites.filter(hasReadings),
+    noAlerts: otherSites.filter(hasReadings),
     noReadings: otherSites.filter((site) => !hasReadings(site)),
   };
 }

@@ -92,6 +92,17 @@ describe('Sites', () => {
     expect(screen.getByText('Absence not yet confirmed')).toBeOnTheScreen();
   });
 
+  it('lists a site whose absence is not confirmed yet under "No alerts"', async () => {
+    const home = await createProHome(server);
+    await addRoom(home, 'Kitchen', [home.devices.radiator]);
+    home.bridge.isAcknowledging = false;
+    await startAbsence(home, RETURN_AT);
+
+    await openSites(home);
+
+    expect(screen.getByText('No alerts')).toBeOnTheScreen();
+  });
+
   it('says that a site has no bridge', async () => {
     const home = await createProHome(server);
     const { bridge } = await addBridge(server, home.api, { siteName: 'Barn' });
@@ -102,13 +113,13 @@ describe('Sites', () => {
     expect(screen.getByRole('button', { name: /Barn/ })).toHaveTextContent(/No bridge/);
   });
 
-  it('does not list a site whose devices are all offline as running normally', async () => {
+  it('lists a site whose devices are all offline under "No readings"', async () => {
     const home = await createProHome(server, { devices: [{ online: false }] });
     await addRoom(home, 'Kitchen', [home.devices.radiator]);
 
     await openSites(home);
 
-    expect(listTexts(/^(Running normally|No readings)$/)).toEqual(['No readings']);
+    expect(listTexts(/^(No alerts|No readings)$/)).toEqual(['No readings']);
   });
 
   it.each([
