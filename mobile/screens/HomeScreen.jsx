@@ -27,13 +27,7 @@ const HomeScreen = () => {
   const hasUsableBridge = useSiteStore(({ bridges }) => bridges.some(({ usable }) => usable));
   const columnCount = getGridColumnCount(useWindowDimensions());
 
-  if (!hasBridge) {
-    return (
-      <HomeList>
-        <HomePlaceholder />
-      </HomeList>
-    );
-  }
+  if (!hasBridge) return <HomeList placeholder={<HomePlaceholder />} />;
 
   const sections = [
     buildGridSection({ rooms, devices, columnCount }),
@@ -41,12 +35,11 @@ const HomeScreen = () => {
   ];
 
   return (
-    <HomeList sections={sections}>
+    <HomeList sections={sections} footer={<PasskeyOffer />}>
       {hasUsableBridge && rooms.length === 0 && <AddRoomPrompt isFirstRoom />}
       <WeatherCard />
       {absence && <AbsenceBanner absence={absence} />}
       <BridgeBanners />
-      <PasskeyOffer />
     </HomeList>
   );
 };

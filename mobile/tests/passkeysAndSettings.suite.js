@@ -126,6 +126,15 @@ describe('Sign-in with a passkey', () => {
 });
 
 describe('Passkey offer', () => {
+  it('follows the readings on Home', async () => {
+    openPasskeyApp(await createHome(server));
+
+    await screen.findByText('Radiator');
+
+    const texts = screen.getAllByText(/^(Radiator|Sign in faster next time)$/);
+    expect(texts.at(-1)).toHaveTextContent('Sign in faster next time');
+  });
+
   it('adds a passkey from Home', async () => {
     openPasskeyApp(await createHome(server));
 

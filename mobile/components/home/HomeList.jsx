@@ -13,10 +13,10 @@ const INITIAL_HEADER_HEIGHT = 177;
 const PICTURE_OVERLAP = 76;
 
 /**
- * Home's frame: the header and `children` above the virtualised `sections`. The picture is a
- * backdrop, to reach under the status bar, and follows the scroll position.
+ * Home's frame: the header, `children`, the virtualised `sections` or else `placeholder`, then
+ * `footer`. The picture is a backdrop, to reach under the status bar, and moves with the list.
  */
-const HomeList = ({ sections = [], children }) => {
+const HomeList = ({ sections = [], placeholder, footer, children }) => {
   const insets = useSafeAreaInsets();
   const refreshControl = usePullToRefresh(useSiteRefresh());
   const [headerHeight, setHeaderHeight] = useState(INITIAL_HEADER_HEIGHT);
@@ -51,6 +51,9 @@ const HomeList = ({ sections = [], children }) => {
             <View style={styles.children}>{children}</View>
           </>
         }
+        ListEmptyComponent={placeholder}
+        ListFooterComponent={footer}
+        ListFooterComponentStyle={styles.footer}
         contentContainerStyle={styles.content}
         refreshControl={refreshControl}
         onScroll={handleScroll}
@@ -62,6 +65,7 @@ const HomeList = ({ sections = [], children }) => {
 const styles = StyleSheet.create({
   content: { ...contentStyle, maxWidth: sizes.gridWidth },
   children: { gap: spacing.md, marginBottom: spacing.md },
+  footer: { marginTop: spacing.md },
 });
 
 export default HomeList;
