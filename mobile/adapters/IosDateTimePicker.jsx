@@ -6,9 +6,12 @@ import Button from '../components/Button';
 import Sheet from '../components/Sheet';
 import { colors } from '../theme';
 
+// Both regions have the 24-hour clock that the rest of the app shows.
+const LOCALES_BY_LANGUAGE = { en: 'en-GB', fr: 'fr-FR' };
+
 /** UIDatePicker is a view that reports every movement, so a sheet adds the confirmation. */
 const IosDateTimePicker = ({ title, mode, value, timeZone, minimumDate, onConfirm, onCancel }) => {
-  const { t } = useTranslation('ui');
+  const { t, i18n } = useTranslation('ui');
   const [selectedDate, setSelectedDate] = useState(value);
 
   return (
@@ -20,6 +23,8 @@ const IosDateTimePicker = ({ title, mode, value, timeZone, minimumDate, onConfir
       <NativeDateTimePicker
         mode={mode}
         display={mode === 'time' ? 'spinner' : 'inline'}
+        // The library documents `locale` as reliable only on the spinner; a calendar mixes languages.
+        locale={mode === 'time' ? LOCALES_BY_LANGUAGE[i18n.language] : undefined}
         value={selectedDate}
         timeZoneName={timeZone}
         minimumDate={minimumDate}

@@ -82,6 +82,15 @@ describe('AndroidDateTimePicker', () => {
 });
 
 describe('IosDateTimePicker', () => {
+  test.each([
+    ['time', 'en-GB'],
+    ['datetime', undefined],
+  ])('in %s mode, sets the locale %s', (mode, expectedLocale) => {
+    render(<IosDateTimePicker {...buildProps({ mode })} />);
+
+    expect(screen.getByTestId('nativePicker').props.locale).toBe(expectedLocale);
+  });
+
   test('confirms only the value that is selected when Done is pressed', () => {
     const props = buildProps();
     render(<IosDateTimePicker {...props} />);
