@@ -53,6 +53,23 @@ describe('Indoor air', () => {
     expect(await findButton('Indoor air')).toHaveTextContent(/Offline/);
   });
 
+  it('draws the last 24 hours on Home', async () => {
+    const home = await createVentilatedHome(30);
+    await home.bridge.sendState('sensor', { airQualityIndex: 80 }, getPastTime(2 * HOUR_MS));
+
+    openApp(server, home);
+
+    expect(await screen.findByLabelText('Worst index in the last 24 hours: 80')).toBeOnTheScreen();
+  });
+
+  it('draws no sparkline for a new sensor', async () => {
+    openApp(server, await createVentilatedHome(30));
+
+    await findButton('Indoor air');
+
+    expect(screen.queryByLabelText(/^Worst index/)).not.toBeOnTheScreen();
+  });
+
   it("keeps a short peak as the worst moment, in the site's time zone", async () => {
     const home = await createVentilatedHome(30);
     await home.bridge.sendState('sensor', { airQualityIndex: 121 });

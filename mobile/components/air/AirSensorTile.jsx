@@ -1,10 +1,8 @@
-import { findPeakState } from '@inglenook/domain/indoorAir';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getAirChartScale } from '../../helpers/airBands';
 import { useDeviceState, useGetDeviceAvailability } from '../../hooks/useDevices';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useAirHistory, useAirReading } from '../../hooks/useIndoorAir';
+import { useAirReading } from '../../hooks/useIndoorAir';
 import { useRoom } from '../../hooks/useRooms';
 import { spacing } from '../../theme';
 import AppText from '../AppText';
@@ -12,9 +10,7 @@ import Card from '../Card';
 import AvailabilityNote from '../device/AvailabilityNote';
 import Hint from '../Hint';
 import AirQualityBadge from './AirQualityBadge';
-import ReadingChart from './ReadingChart';
-
-const SPARKLINE_HEIGHT = 28;
+import AirSparkline from './AirSparkline';
 
 const AirSensorTile = ({ sensor, isRoomNamed, onPress }) => {
   const { t } = useTranslation('air');
@@ -23,8 +19,6 @@ const AirSensorTile = ({ sensor, isRoomNamed, onPress }) => {
   const state = useDeviceState(sensor.id);
   const getAvailability = useGetDeviceAvailability();
   const reading = useAirReading(sensor);
-  const history = useAirHistory(sensor.id, 'day');
-  const peakIndex = findPeakState(history.states, 'airQualityIndex')?.airQualityIndex;
 
   return (
     <Card onPress={onPress} style={styles.card}>
@@ -42,16 +36,7 @@ const AirSensorTile = ({ sensor, isRoomNamed, onPress }) => {
       {getAvailability(sensor) === 'phoneOffline' && (
         <AvailabilityNote availability="phoneOffline" ts={state?.ts} />
       )}
-      <ReadingChart
-        history={history}
-        field="airQualityIndex"
-        minValue={0}
-        maxValue={getAirChartScale('airQualityIndex', peakIndex ?? 0).maxValue}
-        color={reading.color}
-        height={SPARKLINE_HEIGHT}
-        isFilled
-        label={t('sparkline', { value: formatNumber(peakIndex) })}
-      />
+      <AirSparkline deviceId={sensor.id} color={reading.color} />
     </Card>
   );
 };
