@@ -165,6 +165,14 @@ describe('Schedule editor', () => {
     expect(await listSavedTransitions(home, 4)).toHaveLength(4);
   });
 
+  it('disables copying a day until another day is chosen', async () => {
+    await openSaturday(await createTwoRoomHome());
+
+    await pressButton('Copy day');
+
+    expect(await findButton('Replace these days')).toBeDisabled();
+  });
+
   it('copies the week to another room', async () => {
     const home = await createTwoRoomHome();
     await putSchedule(home, home.study, [{ weekday: 2, time: '07:00', mode: 'eco' }]);

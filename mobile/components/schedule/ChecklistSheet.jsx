@@ -8,6 +8,7 @@ const ChecklistSheet = ({
   title,
   options,
   initialValues = [],
+  isSelectionRequired = false,
   confirmLabel,
   onConfirm,
   onCancel,
@@ -22,7 +23,13 @@ const ChecklistSheet = ({
   return (
     <Sheet
       title={title}
-      footer={<Button label={confirmLabel} onPress={() => onConfirm(values)} />}
+      footer={
+        <Button
+          label={confirmLabel}
+          isDisabled={isSelectionRequired && values.length === 0}
+          onPress={() => onConfirm(values)}
+        />
+      }
       onCancel={onCancel}
     >
       {options.map(({ value, ...rowProps }) => (

@@ -33,6 +33,7 @@ const CopyDayButton = ({ weekday, onCopy, isDisabled }) => {
         <ChecklistSheet
           title={t('copyDay.title', { day: formatWeekday(weekday, { language }) })}
           options={options}
+          isSelectionRequired
           confirmLabel={t('copyDay.confirm')}
           onConfirm={handleConfirm}
           onCancel={() => setIsSheetOpen(false)}
