@@ -1,7 +1,8 @@
 import { KIND_ICONS } from './deviceAppearance';
+import { formatNames } from './nameFormat';
 import { matchesQuery } from './textSearch';
 
-export const GUIDE_ICON = 'book-open-outline';
+export const GUIDE_ICON = 'book-open-variant-outline';
 
 const ICONS_BY_GUIDE_ID = { ...KIND_ICONS, pilotWire: 'cable-data', bridge: 'router-wireless' };
 
@@ -16,8 +17,7 @@ function buildGuideRow(guide) {
 
 function buildModelRow(modelDevices) {
   const [{ guideId, kind, model }] = modelDevices;
-  const subtitle = modelDevices.map(({ name }) => name).join(', ');
-  return { guideId, icon: KIND_ICONS[kind], title: model, subtitle };
+  return { guideId, icon: KIND_ICONS[kind], title: model, subtitle: formatNames(modelDevices) };
 }
 
 function listSiteModelRows(devices) {
@@ -38,10 +38,11 @@ export function groupGuideRows({ guides, devices, query }) {
   const otherModelGuides = guides.filter(
     ({ isBuiltIn, model }) => !isBuiltIn && !siteModels.has(model.toLowerCase()),
   );
+  const matchingDevices = devices.filter(({ model, name }) => matchesQuery([model, name], query));
   const isMatch = ({ title, subtitle }) => matchesQuery([title, subtitle], query);
 
   return {
-    siteModels: listSiteModelRows(devices).filter(isMatch),
+    siteModels: listSiteModelRows(matchingDevices),
     builtIn: builtInGuides.map(buildGuideRow).filter(isMatch),
     otherModels: otherModelGuides.map(buildGuideRow).filter(isMatch),
   };

@@ -3,6 +3,7 @@ import { splitSeriesAtGaps } from './chartPaths';
 import { formatAge, formatDate } from './dateFormat';
 import { deviceFormSchema } from './deviceForm';
 import { getArcPosition, getDraggedSetpoint } from './dialGeometry';
+import { groupGuideRows } from './guideSections';
 import { getGridColumnCount } from './homeGrid';
 import { formatSetpoint, formatTemperature } from './temperatureFormat';
 import { matchesQuery } from './textSearch';
@@ -146,4 +147,22 @@ describe('getPreheatStatus', () => {
       );
     },
   );
+});
+
+describe('groupGuideRows', () => {
+  const devices = ['Attic', 'Hall', 'Kitchen', 'Loft', 'Study'].map((name) => ({
+    name,
+    kind: 'radiator',
+    model: 'RAD-150',
+    guideId: 'rad-150',
+  }));
+
+  test.each([
+    ['', 'Attic, Hall, Kitchen and 2 more'],
+    ['study', 'Study'],
+  ])('for the query %p, describes a model as %p', (query, expectedSubtitle) => {
+    const { siteModels } = groupGuideRows({ guides: [], devices, query });
+
+    expect(siteModels).toMatchObject([{ subtitle: expectedSubtitle }]);
+  });
 });
