@@ -6,6 +6,9 @@ import AppText from './AppText';
 import Hint from './Hint';
 import IconButton from './IconButton';
 
+// The header does not scroll, so a longer title gets smaller text, which leaves room for the page.
+const MAX_HEADING_LENGTH = 30;
+
 /** The header of a screen that is pushed on the stack. */
 const BackHeader = ({ title, subtitle, action }) => {
   const { t } = useTranslation('ui');
@@ -17,7 +20,11 @@ const BackHeader = ({ title, subtitle, action }) => {
         <IconButton icon="chevron-left" label={t('back')} onPress={() => navigation.goBack()} />
       )}
       <View style={styles.titles}>
-        <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.4}>
+        <AppText
+          role="heading"
+          variant={title?.length > MAX_HEADING_LENGTH ? 'label' : 'heading'}
+          maxFontSizeMultiplier={1.4}
+        >
           {title}
         </AppText>
         {Boolean(subtitle) && <Hint maxFontSizeMultiplier={1.4}>{subtitle}</Hint>}

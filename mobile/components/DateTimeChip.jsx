@@ -29,6 +29,7 @@ const DateTimeChip = ({ onChange, isDisabled, isInvalid, ...pickerProps }) => {
         onPress={() => setIsPickerOpen(true)}
       >
         <AppText
+          align="center"
           color={isInvalid ? colors.error : colors.text}
           style={mode === 'time' && styles.time}
         >
@@ -47,7 +48,7 @@ const DateTimeChip = ({ onChange, isDisabled, isInvalid, ...pickerProps }) => {
 };
 
 const styles = StyleSheet.create({
-  time: { fontVariant: ['tabular-nums'] },
+  time: { minWidth: 44 },
 });
 
 export default DateTimeChip;

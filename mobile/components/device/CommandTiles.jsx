@@ -33,6 +33,8 @@ const CommandTiles = ({ device, field, title, options, confirmChange }) => {
           {command.isSending && t('sending')}
         </AppText>
       </View>
+      {/* Above the tiles, which are often at the bottom edge of a small screen. */}
+      {command.errorMessage && <InlineError message={command.errorMessage} />}
       <OptionTiles
         label={title}
         options={options}
@@ -41,7 +43,6 @@ const CommandTiles = ({ device, field, title, options, confirmChange }) => {
         isDisabled={getAvailability(device) !== 'live'}
         onChange={handleChange}
       />
-      {command.errorMessage && <InlineError message={command.errorMessage} />}
     </View>
   );
 };

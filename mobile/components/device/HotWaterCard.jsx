@@ -50,8 +50,8 @@ const HotWaterCard = ({ device, title, onPress, style }) => {
 };
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
-  level: { alignItems: 'center', flexDirection: 'row', flexGrow: 1, gap: spacing.md },
+  card: { gap: spacing.sm, justifyContent: 'center' },
+  level: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
   texts: { flex: 1 },
 });
 

@@ -32,11 +32,10 @@ const TankGauge = ({ levelPct, isLive }) => {
 
 const styles = StyleSheet.create({
   tank: {
-    alignSelf: 'stretch',
     backgroundColor: colors.control,
     borderRadius: 12,
-    maxWidth: '24%',
-    minHeight: 64,
+    height: 72,
+    maxWidth: '28%',
     overflow: 'hidden',
     width: 36,
   },
