@@ -193,9 +193,14 @@ describe('Setpoint', () => {
     expect(screen.getByText(/Set its temperature on the heater itself/)).toBeOnTheScreen();
   });
 
+  it('gives no legionella advice for a tank at 55 °C', async () => {
+    await openDevice({ kind: 'waterHeater', readings: { setpointC: 55 } });
+
+    expect(screen.queryByText(/Legionella/)).not.toBeOnTheScreen();
+  });
+
   it('advises about legionella once a tank is set below 55 °C', async () => {
     await openDevice({ kind: 'waterHeater', readings: { setpointC: 55 } });
-    expect(screen.queryByText(/Legionella/)).not.toBeOnTheScreen();
 
     await pressButton(LOWER);
 
