@@ -30,12 +30,11 @@ function createEntry(absence, device) {
 
   // Setting a speed ends a ventilation unit's own programme, which only its mode brings back.
   const priorField = action.field === 'fanSpeed' && state.mode === 'auto' ? 'mode' : action.field;
-  const isPriorModeReported = device.state !== null && device.state.mode === state.mode;
   return {
     ...action,
     priorField,
     priorValue: state[priorField] ?? null,
-    priorSetpointC: isPriorModeReported ? state.setpointC : null,
+    priorSetpointC: state.setpointC ?? null,
   };
 }
 

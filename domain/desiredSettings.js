@@ -8,6 +8,7 @@ import { parseCommandValue } from './commands.js';
  * @property {string} deviceId
  * @property {string} field
  * @property {string} value
+ * @property {number|null} setpointC For a return, the setpoint that goes with the mode `value`.
  * @property {'absenceStart'|'absenceReturn'|'absenceUndo'|'schedule'} source
  * @property {string|null} absenceId The absence whose progress it counts in.
  * @property {string|null} slotKey Identifies the last schedule slot that has been dealt with.
@@ -15,8 +16,8 @@ import { parseCommandValue } from './commands.js';
  * @property {'pending'|'confirmed'|'overridden'} status `overridden` means by the user.
  * @property {Date} pendingSince
  * @property {Date|null} resolvedAt When it was last confirmed or overridden.
- * @property {{ id: string, value: string, source: string, status: string }|null} command The
- *   newest command for the field, until its result has been reviewed.
+ * @property {{ id: string, field: string, value: string, source: string, status: string }|null}
+ *   command The newest command for it, until its result has been reviewed.
  * @property {number} attemptCount
  * @property {Date} nextAttemptAt
  * @property {boolean} isCommandRequired True while a matching state is no proof, because the
@@ -46,14 +47,18 @@ function isRestoreNewerThanState(desired, state) {
   return desired.status === 'confirmed' && isRestore(desired) && state?.ts < desired.applyAt;
 }
 
+function getRestoredValues({ field, value, setpointC }, state) {
+  if (field !== 'mode') return { [field]: parseCommandValue(field, value) };
+  const reportedSetpointC = state?.mode === value ? state.setpointC : null;
+  return { mode: value, setpointC: setpointC ?? reportedSetpointC };
+}
+
 /** @returns {object} The device's state, with the value of each restore that it may not show yet. */
-export function getRestoredState(device) {
-  const restoredValues = device.desiredSettings
-    .filter(
-      (desired) => isUnconfirmedRestore(desired) || isRestoreNewerThanState(desired, device.state),
-    )
-    .map(({ field, value }) => [field, parseCommandValue(field, value)]);
-  return { ...device.state, ...Object.fromEntries(restoredValues) };
+export function getRestoredState({ state, desiredSettings }) {
+  const restoredValues = desiredSettings
+    .filter((desired) => isUnconfirmedRestore(desired) || isRestoreNewerThanState(desired, state))
+    .map((restore) => getRestoredValues(restore, state));
+  return Object.assign({}, state, ...restoredValues);
 }
 
 /**

@@ -27,6 +27,7 @@ import { planSchedules } from './plannerSchedules.js';
  * @property {string} deviceId
  * @property {string} field
  * @property {string} value
+ * @property {number|null} [setpointC] Present on a return; as in a DesiredSetting.
  * @property {string} source As in a DesiredSetting, like `absenceId` and `slotKey`.
  * @property {string|null} absenceId
  * @property {string|null} slotKey

@@ -2,9 +2,12 @@ import { isAbsenceOpen } from './absences.js';
 import { getModeSetpointC } from './plannerEarlyStart.js';
 import { findSlotSetting } from './plannerSchedules.js';
 import { planWarmReturn } from './plannerWarmReturn.js';
+import { getSetpointRange } from './setpoints.js';
 
 // For an unknown prior mode: the first of these leaves the house neither cold nor overheated.
 const FALLBACK_MODES = ['eco', 'comfort', 'auto', 'heat'];
+// In other modes the device chooses its own setpoint, or has none.
+const MANUAL_SETPOINT_MODES = ['comfort', 'eco', 'heat', 'cool'];
 
 function getFallbackValue(device, entry) {
   if (entry.field === 'fanSpeed') return 1;
@@ -23,14 +26,14 @@ export function getRestoreCommand(device, entry) {
   return { field: entry.priorField, value: String(value) };
 }
 
-function createAbsenceSetting(absence, device, { field, value, source, applyAt, slotKey = null }) {
+function createAbsenceSetting(absence, device, { field, value, source, applyAt }) {
   return {
     deviceId: device.id,
     field,
     value,
     source,
     absenceId: absence.id,
-    slotKey,
+    slotKey: null,
     applyAt,
     offlineApplyAt: applyAt,
     isSkipped: false,
@@ -43,18 +46,31 @@ function createStartSetting(absence, device) {
   return createAbsenceSetting(absence, device, { field, value, source: 'absenceStart', applyAt });
 }
 
+/** On most thermostats frost protection is a low setpoint, which the mode alone does not show. */
+function getRestoreSetpointC(device, { action, priorValue, priorSetpointC }) {
+  if (action !== 'frostProtection' || !MANUAL_SETPOINT_MODES.includes(priorValue)) return null;
+  const range = getSetpointRange(device, priorValue);
+  if (range === null || priorSetpointC === null) return null;
+  return priorSetpointC >= range.minC && priorSetpointC <= range.maxC ? priorSetpointC : null;
+}
+
 /** A device that follows a schedule takes the slot in force instead of its prior mode. */
 function createReturnSetting(site, device, applyAt) {
-  const { field, value } = getRestoreCommand(device, site.absence.entries[device.id]);
+  const entry = site.absence.entries[device.id];
+  const { field, value: restoreValue } = getRestoreCommand(device, entry);
   const slotSetting = field === 'mode' ? findSlotSetting(site, device, applyAt) : null;
   const isTakingSlot = slotSetting !== null && !slotSetting.isSkipped;
-  return createAbsenceSetting(site.absence, device, {
-    field,
-    value: isTakingSlot ? slotSetting.value : value,
-    source: 'absenceReturn',
-    applyAt,
-    slotKey: slotSetting?.slotKey,
-  });
+  const value = isTakingSlot ? slotSetting.value : restoreValue;
+  return {
+    ...createAbsenceSetting(site.absence, device, {
+      field,
+      value,
+      source: 'absenceReturn',
+      applyAt,
+    }),
+    setpointC: value === entry.priorValue ? getRestoreSetpointC(device, entry) : null,
+    slotKey: slotSetting?.slotKey ?? null,
+  };
 }
 
 function planOpenAbsence(site, devices, now) {

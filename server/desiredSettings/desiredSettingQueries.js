@@ -1,8 +1,8 @@
 import { queryRows } from '../database/query.js';
 
-const SETTING_COLUMNS = `device_id, field, value, source, absence_id, slot_key, apply_at, status,
-  pending_since, resolved_at, attempt_count, next_attempt_at, is_command_required, deviated_at,
-  reapply_until`;
+const SETTING_COLUMNS = `device_id, field, value, setpoint_c, source, absence_id, slot_key,
+  apply_at, status, pending_since, resolved_at, attempt_count, next_attempt_at, is_command_required,
+  deviated_at, reapply_until`;
 
 /** @returns {Promise<import('@inglenook/domain/desiredSettings').DesiredSetting[]>} */
 export function listDesiredSettings(database, siteIds) {
@@ -10,7 +10,9 @@ export function listDesiredSettings(database, siteIds) {
     database,
     `SELECT ${SETTING_COLUMNS},
             (
-              SELECT json_build_object('id', id, 'value', value, 'source', source, 'status', status)
+              SELECT json_build_object(
+                'id', id, 'field', field, 'value', value, 'source', source, 'status', status
+              )
               FROM commands
               WHERE id = command_id
             ) AS command
@@ -49,22 +51,20 @@ export function listUnsentSettings(database, bridgeId, { now, maxCount }) {
 export async function upsertDesiredSettings(database, desiredSettings) {
   await queryRows(
     database,
-    `INSERT INTO desired_settings (
-       device_id, field, value, source, absence_id, slot_key, apply_at, status, pending_since,
-       resolved_at, command_id, attempt_count, next_attempt_at, is_command_required, deviated_at,
-       reapply_until
-     )
-     SELECT "deviceId", field, value, source, "absenceId", "slotKey", "applyAt", status,
-            "pendingSince", "resolvedAt", (command ->> 'id')::uuid, "attemptCount", "nextAttemptAt",
-            "isCommandRequired", "deviatedAt", "reapplyUntil"
+    `INSERT INTO desired_settings (${SETTING_COLUMNS}, command_id)
+     SELECT "deviceId", field, value, "setpointC", source, "absenceId", "slotKey", "applyAt", status,
+            "pendingSince", "resolvedAt", "attemptCount", "nextAttemptAt", "isCommandRequired",
+            "deviatedAt", "reapplyUntil", (command ->> 'id')::uuid
      FROM jsonb_to_recordset($1) AS desired (
-       "deviceId" uuid, field text, value text, source text, "absenceId" uuid, "slotKey" text,
-       "applyAt" timestamptz, status text, "pendingSince" timestamptz, "resolvedAt" timestamptz,
-       command jsonb, "attemptCount" integer, "nextAttemptAt" timestamptz,
-       "isCommandRequired" boolean, "deviatedAt" timestamptz, "reapplyUntil" timestamptz
+       "deviceId" uuid, field text, value text, "setpointC" float8, source text, "absenceId" uuid,
+       "slotKey" text, "applyAt" timestamptz, status text, "pendingSince" timestamptz,
+       "resolvedAt" timestamptz, "attemptCount" integer, "nextAttemptAt" timestamptz,
+       "isCommandRequired" boolean, "deviatedAt" timestamptz, "reapplyUntil" timestamptz,
+       command jsonb
      )
      ON CONFLICT (device_id, field) DO UPDATE
      SET value = excluded.value,
+         setpoint_c = excluded.setpoint_c,
          source = excluded.source,
          absence_id = excluded.absence_id,
          slot_key = excluded.slot_key,

@@ -21,7 +21,7 @@ function mergeIntoDevices(devices, settings, mergeSettings, now) {
 }
 
 export function applyCommandResults(devices, now) {
-  return updateEachSetting(devices, (desired) => reviewCommand(desired, now));
+  return updateEachSetting(devices, (desired, { state }) => reviewCommand(desired, state, now));
 }
 
 export function applyUndoSettings(devices, undoSettings, now) {
@@ -40,8 +40,8 @@ function attachDueCommands(devices, bridges, now) {
   const settingsToSend = bridges.flatMap((bridge) =>
     selectSettingsToSend(bridge, devicesByBridgeId[bridge.id] ?? [], now),
   );
-  return updateEachSetting(devices, (desired) =>
-    settingsToSend.includes(desired) ? attachCommand(desired) : desired,
+  return updateEachSetting(devices, (desired, { state }) =>
+    settingsToSend.includes(desired) ? attachCommand(desired, state) : desired,
   );
 }
 

@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { getSetpointCommand, isSetpointOutstanding } from './setpointRestore.js';
 
 // A radio network drops commands that arrive in a burst.
 export const MAX_PENDING_COMMAND_COUNT = 5;
 
 /** Sending at once supersedes the outdated command, which a reconnection would deliver. */
 function hasOutdatedCommand(desired) {
-  return desired.command !== null && desired.command.value !== desired.value;
+  if (desired.command === null) return false;
+  return ![desired.value, getSetpointCommand(desired).value].includes(desired.command.value);
 }
 
 function isAttemptDue(desired, now) {
@@ -32,11 +34,19 @@ export function selectSettingsToSend(bridge, devices, now) {
   return [...sentSettings.filter(hasOutdatedCommand), ...nextSettings];
 }
 
-/** @returns {object} `desired` with a new command, which is issued when the run is saved. */
-export function attachCommand(desired) {
+/**
+ * The first command of a return is always its mode, which normally brings the setpoint back too.
+ *
+ * @param {import('@inglenook/domain/desiredSettings').DesiredSetting} desired
+ * @param {object | null} [state] The DeviceState, which a first attempt does not need.
+ * @returns {object} `desired` with a new command, which the caller issues.
+ */
+export function attachCommand(desired, state) {
+  const isSetpointNext = desired.attemptCount > 0 && isSetpointOutstanding(desired, state);
+  const { field, value } = isSetpointNext ? getSetpointCommand(desired) : desired;
   return {
     ...desired,
-    command: { id: randomUUID(), value: desired.value, source: 'reconciler', status: 'pending' },
+    command: { id: randomUUID(), field, value, source: 'reconciler', status: 'pending' },
     attemptCount: desired.attemptCount + 1,
   };
 }

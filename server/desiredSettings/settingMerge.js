@@ -19,6 +19,7 @@ function createDesiredSetting(previous, setting, now) {
     deviceId: setting.deviceId,
     field: setting.field,
     value: setting.value,
+    setpointC: setting.setpointC ?? null,
     source: setting.source,
     absenceId: isContinuingRestore ? previous.absenceId : setting.absenceId,
     slotKey: setting.slotKey,
@@ -89,9 +90,16 @@ export function mergeDueSettings(device, dueSettings, now) {
 function mergeUndoSetting(previous, undoSetting, now) {
   if (previous?.source === 'absenceStart') return previous;
 
-  const value = previous?.status === 'pending' ? previous.value : undoSetting.value;
+  const { value, setpointC } = previous?.status === 'pending' ? previous : undoSetting;
   const slotKey = previous?.slotKey ?? null;
-  const setting = { ...undoSetting, value, source: 'absenceUndo', slotKey, applyAt: now };
+  const setting = {
+    ...undoSetting,
+    value,
+    setpointC,
+    source: 'absenceUndo',
+    slotKey,
+    applyAt: now,
+  };
   return createDesiredSetting(previous, setting, now);
 }
 

@@ -2,6 +2,7 @@ import { isSettingApplied } from '@inglenook/domain/commands';
 import { isRestore } from '@inglenook/domain/desiredSettings';
 import { MINUTE_MS } from '@inglenook/domain/durations';
 import { addMilliseconds } from '../dates.js';
+import { isAtFrostSetpoint } from './setpointRestore.js';
 import { confirmSetting, reopenSetting, scheduleRetry } from './settingStatus.js';
 
 // A deviation this soon after a reconnection or a restore is a fault, not a change by hand.
@@ -49,16 +50,22 @@ export function getRestoreMonitoringDeadline(desired) {
   return desired.reapplyUntil ?? addMilliseconds(desired.resolvedAt, REAPPLY_WINDOW_MS);
 }
 
+function hasAbsenceSetting(restore, { id, state }, absence) {
+  const entry = absence.entries[id];
+  return entry !== undefined && isSettingApplied(state, entry) && !isSettingApplied(state, restore);
+}
+
 /**
  * A device can acknowledge a restore and then revert to its absence setting. `deviatedAt` stays set
  * until a restore has held, so that a device that reverts every time raises one alert.
  */
-function monitorRestore(desired, { absence, device: { id, state }, now }) {
+function monitorRestore(desired, { absence, device, now }) {
   const deadline = getRestoreMonitoringDeadline(desired);
   if (deadline === null) return desired;
 
-  const entry = absence.entries[id];
-  const isTurnedDown = entry && isSettingApplied(state, entry) && !isSettingApplied(state, desired);
+  const { state } = device;
+  const isTurnedDown =
+    hasAbsenceSetting(desired, device, absence) || isAtFrostSetpoint(desired, device);
   if (isTurnedDown && state.ts < desired.applyAt) return monitorOutdatedState(desired, now);
   if (isTurnedDown && now - desired.resolvedAt < REAPPLY_WINDOW_MS) {
     return scheduleRetry({ ...desired, applyAt: now, deviatedAt: desired.deviatedAt ?? now }, now);

@@ -2,6 +2,7 @@ import { isSettingApplied } from '@inglenook/domain/commands';
 import { isUnconfirmedRestore } from '@inglenook/domain/desiredSettings';
 import { DAY_MS, SECOND_MS } from '@inglenook/domain/durations';
 import { addMilliseconds } from '../dates.js';
+import { isSetpointOutstanding } from './setpointRestore.js';
 import { monitorSetting } from './settingMonitoring.js';
 import { confirmSetting, overrideSetting, reopenSetting, scheduleRetry } from './settingStatus.js';
 
@@ -9,30 +10,35 @@ import { confirmSetting, overrideSetting, reopenSetting, scheduleRetry } from '.
 export const REPORTING_PERIOD_MS = 7 * DAY_MS;
 const RECONNECTION_STATE_DELAY_MS = 2 * SECOND_MS;
 
-function reviewCommandResult(desired, now) {
-  const { status } = desired.command;
+function reviewCommandResult(desired, state, now) {
+  const { field, status } = desired.command;
   if (status === 'pending') return desired;
 
   // A failed command did not reach the device, so an older one may still be the last that it applies.
   const reviewed = status === 'failed' ? desired : { ...desired, isCommandRequired: false };
-  return status === 'acked' ? confirmSetting(reviewed, now) : scheduleRetry(reviewed, now);
+  const isLastCommand = field === 'setpointC' || !isSetpointOutstanding(desired, state);
+  const isProof = status === 'acked' && isLastCommand;
+  return isProof ? confirmSetting(reviewed, now) : scheduleRetry(reviewed, now);
 }
 
 /**
  * Applies the result of the reconciler's command, or gives way to the user's.
  *
  * @param {import('@inglenook/domain/desiredSettings').DesiredSetting} desired
+ * @param {object | null} state The DeviceState.
  * @param {Date} now
  */
-export function reviewCommand(desired, now) {
+export function reviewCommand(desired, state, now) {
   const { command } = desired;
   if (command === null) return desired;
-  if (command.source === 'reconciler') return reviewCommandResult(desired, now);
+  if (command.source === 'reconciler') return reviewCommandResult(desired, state, now);
 
   // The user's value takes the place of a restore, so that a lost command leaves no room cold.
   const isRejoiningAbsence = desired.source === 'absenceStart' && command.value === desired.value;
   if (!isUnconfirmedRestore(desired) && !isRejoiningAbsence) return overrideSetting(desired, now);
-  return reviewCommandResult({ ...reopenSetting(desired, now), value: command.value }, now);
+  const setpointC = command.value === desired.value ? desired.setpointC : null;
+  const replacement = { ...reopenSetting(desired, now), value: command.value, setpointC };
+  return reviewCommandResult(replacement, state, now);
 }
 
 /** Takes account of what the bridge applied while it could not reach the server. */
@@ -57,7 +63,8 @@ function retryAfterReconnection(desired, now) {
 function reviewPendingSetting(desired, { device, bridge, now }) {
   const { state, online } = device;
   const isProof = online && !desired.isCommandRequired && state?.ts > desired.applyAt;
-  if (isProof && isSettingApplied(state, desired)) return confirmSetting(desired, now);
+  const isApplied = isSettingApplied(state, desired) && !isSetpointOutstanding(desired, state);
+  if (isProof && isApplied) return confirmSetting(desired, now);
   const isReconnected = device.isReconnected || bridge.isReconnected;
   return isReconnected ? retryAfterReconnection(desired, now) : desired;
 }

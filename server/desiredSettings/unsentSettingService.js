@@ -13,8 +13,8 @@ async function listNextSettings(database, connection, now) {
   return listUnsentSettings(database, bridgeId, { now, maxCount: MAX_PENDING_COMMAND_COUNT });
 }
 
-function buildCommandSetting(bridgeId, { command, deviceId, localId, field }) {
-  return { ...command, device: { id: deviceId, bridgeId, localId }, field };
+function buildCommandSetting(bridgeId, { command, deviceId, localId }) {
+  return { ...command, device: { id: deviceId, bridgeId, localId } };
 }
 
 /**
@@ -29,7 +29,8 @@ export async function sendNextSettings({ pool, clock }, connection) {
   await runTransaction(pool, async (transaction) => {
     await lockSiteById(transaction, firstSetting.siteId);
     const now = clock.getNow();
-    const settings = (await listNextSettings(transaction, connection, now)).map(attachCommand);
+    const unsentSettings = await listNextSettings(transaction, connection, now);
+    const settings = unsentSettings.map((desired) => attachCommand(desired));
     const commands = settings.map((desired) => buildCommandSetting(connection.bridgeId, desired));
     await issueCommands(transaction, commands, now);
     await upsertDesiredSettings(transaction, settings);

@@ -3,6 +3,7 @@ CREATE TABLE desired_settings (
   device_id uuid NOT NULL REFERENCES devices ON DELETE CASCADE,
   field text NOT NULL,
   value text NOT NULL,
+  setpoint_c double precision,
   source text NOT NULL
     CHECK (source IN ('absenceStart', 'absenceReturn', 'absenceUndo', 'schedule')),
   absence_id uuid REFERENCES absences ON DELETE CASCADE,
@@ -24,13 +25,18 @@ CREATE INDEX ON desired_settings (command_id) WHERE command_id IS NOT NULL;
 CREATE INDEX ON desired_settings (device_id) WHERE status = 'pending';
 
 -- The reconciler must see a user's command before it sends another of its own. A mode also
--- replaces the speed or setpoint of an absence.
+-- replaces the speed or setpoint of an absence, and a setpoint replaces that of a return.
 CREATE FUNCTION link_user_command() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   UPDATE desired_settings
   SET command_id = NEW.id
   WHERE device_id = NEW.device_id
     AND (field = NEW.field OR (NEW.field = 'mode' AND source = 'absenceStart'));
+  IF NEW.field = 'setpointC' THEN
+    UPDATE desired_settings
+    SET setpoint_c = NULL
+    WHERE device_id = NEW.device_id AND setpoint_c IS NOT NULL;
+  END IF;
   RETURN NULL;
 END
 $$;

@@ -26,8 +26,9 @@ export async function listDueSiteIds(database, now) {
        WHERE desired.status = 'pending' AND NOT is_command_required AND devices.online
          AND states.ts > desired.apply_at
          AND (field, value) IN (
-           ('mode', mode), ('fanSpeed', fan_speed::text), ('setpointC', setpoint_c::text)
+           ('mode', mode), ('fanSpeed', fan_speed::text), ('setpointC', states.setpoint_c::text)
          )
+         AND (desired.setpoint_c = states.setpoint_c) IS NOT FALSE
      )
      SELECT site_id
      FROM due

@@ -26,7 +26,7 @@ function listNewCommands([storedDevice, device]) {
   const storedIds = storedDevice.desiredSettings.map((desired) => desired.command?.id);
   return device.desiredSettings
     .filter(({ command }) => command !== null && !storedIds.includes(command.id))
-    .map(({ field, command }) => ({ ...command, device, field }));
+    .map(({ command }) => ({ ...command, device }));
 }
 
 async function saveDevices(transaction, devicePairs, now) {
