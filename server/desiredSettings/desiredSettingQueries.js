@@ -2,7 +2,7 @@ import { queryRows } from '../database/query.js';
 
 const SETTING_COLUMNS = `device_id, field, value, setpoint_c, source, absence_id, slot_key,
   apply_at, status, pending_since, resolved_at, attempt_count, next_attempt_at, is_command_required,
-  deviated_at, reapply_until`;
+  deviated_at, reapply_until, unconfirmed_override`;
 
 /** @returns {Promise<import('@inglenook/domain/desiredSettings').DesiredSetting[]>} */
 export function listDesiredSettings(database, siteIds) {
@@ -54,13 +54,13 @@ export async function upsertDesiredSettings(database, desiredSettings) {
     `INSERT INTO desired_settings (${SETTING_COLUMNS}, command_id)
      SELECT "deviceId", field, value, "setpointC", source, "absenceId", "slotKey", "applyAt", status,
             "pendingSince", "resolvedAt", "attemptCount", "nextAttemptAt", "isCommandRequired",
-            "deviatedAt", "reapplyUntil", (command ->> 'id')::uuid
+            "deviatedAt", "reapplyUntil", "unconfirmedOverride", (command ->> 'id')::uuid
      FROM jsonb_to_recordset($1) AS desired (
        "deviceId" uuid, field text, value text, "setpointC" float8, source text, "absenceId" uuid,
        "slotKey" text, "applyAt" timestamptz, status text, "pendingSince" timestamptz,
        "resolvedAt" timestamptz, "attemptCount" integer, "nextAttemptAt" timestamptz,
        "isCommandRequired" boolean, "deviatedAt" timestamptz, "reapplyUntil" timestamptz,
-       command jsonb
+       "unconfirmedOverride" jsonb, command jsonb
      )
      ON CONFLICT (device_id, field) DO UPDATE
      SET value = excluded.value,
@@ -77,7 +77,8 @@ export async function upsertDesiredSettings(database, desiredSettings) {
          next_attempt_at = excluded.next_attempt_at,
          is_command_required = excluded.is_command_required,
          deviated_at = excluded.deviated_at,
-         reapply_until = excluded.reapply_until`,
+         reapply_until = excluded.reapply_until,
+         unconfirmed_override = excluded.unconfirmed_override`,
     [JSON.stringify(desiredSettings)],
   );
 }

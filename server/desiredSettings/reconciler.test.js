@@ -272,6 +272,39 @@ describe("a user's command", () => {
     assert.deepEqual(await listProblems(server, home), ['notFollowing since 00:10']);
   });
 
+  test('gives way to the absence 10 minutes after it failed', async () => {
+    const home = await createAbsentHome(server, [{ online: false }]);
+    await home.setModeFromApp('radiator', 'off');
+    await home.setDeviceOnline('radiator', true);
+
+    await home.advanceBy(10 * MINUTE_MS);
+
+    assert.equal(home.getMode('radiator'), 'frostProtection');
+  });
+
+  test('holds when the device applies it after the timeout', async () => {
+    const home = await createUnacknowledgedHome();
+    await home.setModeFromApp('radiator', 'eco');
+    await home.advanceBy(COMMAND_TIMEOUT_MS);
+
+    await home.reportReadings('radiator', { mode: 'eco' });
+    await home.advanceTo(1);
+
+    assert.deepEqual(home.listCommands(), ['radiator frostProtection', 'radiator eco']);
+  });
+
+  test('holds when a later one fails', async () => {
+    const home = await createAbsentHome(server);
+    await home.setModeFromApp('radiator', 'eco');
+    await home.setDeviceOnline('radiator', false);
+    await home.setModeFromApp('radiator', 'comfort');
+    await home.setDeviceOnline('radiator', true);
+
+    await home.advanceTo(1);
+
+    assert.equal(home.getMode('radiator'), 'eco');
+  });
+
   test('is retried in place of an unconfirmed restore', async () => {
     const home = await createAbsentHome(server);
     home.bridge.isAcknowledging = false;

@@ -39,9 +39,15 @@ function monitorDeviation(desired, { device: { state, online }, bridge, now }) {
 
 /** The device rejoins the absence when the user's command was lost, or was undone by hand. */
 function monitorOverride(desired, { device, bridge, now }) {
+  const { unconfirmedOverride } = desired;
+  if (unconfirmedOverride !== null && isSettingApplied(device.state, unconfirmedOverride)) {
+    return { ...desired, unconfirmedOverride: null };
+  }
+  if (now - desired.resolvedAt < LATE_COMMAND_WINDOW_MS) return desired;
+
   const isApplied = device.online && bridge.isReachable && isSettingApplied(device.state, desired);
-  const isRejoining = isApplied && now - desired.resolvedAt >= LATE_COMMAND_WINDOW_MS;
-  return isRejoining ? confirmSetting(desired, now) : desired;
+  if (isApplied) return confirmSetting(desired, now);
+  return unconfirmedOverride === null ? desired : reopenSetting(desired, now);
 }
 
 /** @returns {Date | null} Until when a confirmed restore is monitored; null for other settings. */

@@ -21,6 +21,13 @@ function reviewCommandResult(desired, state, now) {
   return isProof ? confirmSetting(reviewed, now) : scheduleRetry(reviewed, now);
 }
 
+function applyOverride(desired, now) {
+  const { field, value, status } = desired.command;
+  const wasChanged = desired.status === 'overridden' && desired.unconfirmedOverride === null;
+  const unconfirmedOverride = wasChanged || status === 'acked' ? null : { field, value };
+  return { ...overrideSetting(desired, now), unconfirmedOverride };
+}
+
 /**
  * Applies the result of the reconciler's command, or gives way to the user's.
  *
@@ -35,7 +42,7 @@ export function reviewCommand(desired, state, now) {
 
   // The user's value takes the place of a restore, so that a lost command leaves no room cold.
   const isRejoiningAbsence = desired.source === 'absenceStart' && command.value === desired.value;
-  if (!isUnconfirmedRestore(desired) && !isRejoiningAbsence) return overrideSetting(desired, now);
+  if (!isUnconfirmedRestore(desired) && !isRejoiningAbsence) return applyOverride(desired, now);
   const setpointC = command.value === desired.value ? desired.setpointC : null;
   const replacement = { ...reopenSetting(desired, now), value: command.value, setpointC };
   return reviewCommandResult(replacement, state, now);

@@ -10,6 +10,7 @@ CREATE TABLE desired_settings (
   slot_key text,
   apply_at timestamptz NOT NULL,
   status text NOT NULL CHECK (status IN ('pending', 'confirmed', 'overridden')),
+  unconfirmed_override jsonb,
   pending_since timestamptz NOT NULL,
   resolved_at timestamptz,
   command_id uuid REFERENCES commands ON DELETE SET NULL,
