@@ -8,6 +8,7 @@ import { SECOND_MS } from './durations.js';
  * What an absence changes on one device, and what it puts back.
  *
  * @typedef {object} AbsenceEntry
+ * @property {string} kind The device's kind when the action was chosen.
  * @property {string} action As `getAbsenceAction` returns it, like `field` and `value`.
  * @property {string} field
  * @property {string} value
@@ -23,8 +24,7 @@ export function getJoinDeadline(device) {
   return new Date(device.onlineChangedAt.getTime() + FIRST_STATE_TIMEOUT_MS);
 }
 
-function createEntry(absence, device) {
-  const state = getRestoredState(device);
+function createEntry(absence, device, state = getRestoredState(device)) {
   const action = getAbsenceAction(device, state, absence);
   if (!action?.field) return null;
 
@@ -32,6 +32,7 @@ function createEntry(absence, device) {
   const priorField = action.field === 'fanSpeed' && state.mode === 'auto' ? 'mode' : action.field;
   return {
     ...action,
+    kind: device.kind,
     priorField,
     priorValue: state[priorField] ?? null,
     priorSetpointC: state.setpointC ?? null,
@@ -55,12 +56,20 @@ function isReportingPriorValue(device, entry) {
   return isPending && !isSettingApplied(device.state, entry);
 }
 
+/** Chooses the action for a corrected kind, provided that the prior value can undo it. */
+function correctEntryKind(absence, device, entry) {
+  const priorState = { setpointC: entry.priorSetpointC, [entry.priorField]: entry.priorValue };
+  const correctedEntry = createEntry(absence, device, priorState);
+  return correctedEntry?.field === entry.field ? correctedEntry : { ...entry, kind: device.kind };
+}
+
 function updateActiveEntry(absence, device, now) {
   const entry = absence.entries[device.id];
   if (!entry) {
     const canJoin = device.state !== null || now >= getJoinDeadline(device);
     return canJoin ? createEntry(absence, device) : null;
   }
+  if (entry.kind !== device.kind) return correctEntryKind(absence, device, entry);
   if (entry.priorValue !== null || !isReportingPriorValue(device, entry)) return entry;
 
   const completedEntry = createEntry(absence, device);

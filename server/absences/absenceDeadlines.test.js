@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
 import { SECOND_MS } from '@inglenook/domain/durations';
-import { listPriorValues } from '../testing/absences.js';
+import { createAbsentHome, listPriorValues } from '../testing/absences.js';
 import { createPlanningHome } from '../testing/planningHome.js';
 import { connectPhone } from '../testing/testPhone.js';
 import { startTestServer } from '../testing/testServer.js';
@@ -180,5 +180,28 @@ describe('the return', () => {
     await home.advanceTo(19);
 
     assert.equal(home.getMode('radiator'), 'eco');
+  });
+});
+
+describe('a heater whose kind is corrected during an absence', () => {
+  async function createCorrectedHome() {
+    const home = await createAbsentHome(server, [
+      { localId: 'heater', kind: 'waterHeater', modes: ['comfort', 'frostProtection', 'off'] },
+    ]);
+    await home.api.patch(`/devices/${home.devices.heater.id}`, { kind: 'radiator' });
+    await home.settlePlanning();
+    return home;
+  }
+
+  test('goes from off to frost protection', async () => {
+    const home = await createCorrectedHome();
+
+    assert.deepEqual(home.listCommands(), ['heater off', 'heater frostProtection']);
+  });
+
+  test('keeps its prior mode', async () => {
+    const home = await createCorrectedHome();
+
+    assert.deepEqual(await listPriorValues(home), [{ mode: 'comfort' }]);
   });
 });
