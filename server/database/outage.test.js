@@ -107,6 +107,15 @@ test('a bridge whose state cannot be stored is disconnected, so that it sends it
   assert.equal(await bridge.connection.waitForClose(), 1011);
 });
 
+test('an idle bridge is disconnected at the heartbeat, so that it runs its plan', async () => {
+  const { bridge } = await createHomeWithProxiedBridge();
+  proxy.cutConnections();
+
+  await proxiedServer.runJobs();
+
+  assert.equal(await bridge.connection.waitForClose(), 1011);
+});
+
 test('consumption that cannot be stored is not acknowledged', async () => {
   const { bridge } = await createHomeWithProxiedBridge();
   const samples = [{ localId: 'radiator', hourStart: '2025-01-06T00:00:00Z', kWh: 1 }];

@@ -87,9 +87,19 @@ export class BridgeEndpoint {
 
   async checkConnections() {
     const connections = await pingConnections(this.listConnections());
-    const bridgeIds = connections.filter(hasSentHello).map((connection) => connection.bridgeId);
-    for (const batch of chunk(bridgeIds, CONTACT_BATCH_SIZE)) {
-      await recordContacts(this.#context, batch);
+    for (const batch of chunk(connections.filter(hasSentHello), CONTACT_BATCH_SIZE)) {
+      await this.#recordContacts(batch);
+    }
+  }
+
+  /** Without its database the server cannot plan, and a bridge takes over only when disconnected. */
+  async #recordContacts(connections) {
+    const bridgeIds = connections.map((connection) => connection.bridgeId);
+    try {
+      await recordContacts(this.#context, bridgeIds);
+    } catch (error) {
+      this.#context.logger.error({ err: error }, 'recording bridge contacts failed');
+      for (const connection of connections) connection.closeAfterFailure();
     }
   }
 
