@@ -18,13 +18,27 @@ export function createLineSchema(maxLength) {
 
 export const idSchema = z.guid().toLowerCase();
 
-/** An ISO 8601 date and time with its offset, parsed to a Date. */
-export const instantSchema = z.iso
-  .datetime({ offset: true })
+/** An ISO 8601 date and time with its offset, and with or without seconds, parsed to a Date. */
+export const instantSchema = z
+  .union(
+    [
+      z.iso.datetime({ offset: true }),
+      z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute }),
+    ],
+    'must be an ISO 8601 date and time with an offset',
+  )
   .transform((text) => new Date(text))
   .pipe(z.date().min(new Date(0)).max(new Date('2200-01-01T00:00:00Z')));
 
-export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
+// zod's default pattern refuses valid addresses such as `r&d@example.com`.
+const EMAIL_PATTERN = /^[\w&'+=/#-]+(\.[\w&'+=/#-]+)*@([a-z\d][a-z\d-]*\.)+[a-z][a-z\d-]+$/;
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .pipe(z.email({ pattern: EMAIL_PATTERN }));
 
 const languageSchema = z
   .string()

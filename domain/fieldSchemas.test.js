@@ -4,6 +4,7 @@ import {
   bridgeIdSchema,
   createLineSchema,
   emailSchema,
+  instantSchema,
   localeSchema,
   timezoneSchema,
 } from './fieldSchemas.js';
@@ -35,6 +36,29 @@ describe('createLineSchema', () => {
 describe('emailSchema', () => {
   test('trims the address and lowers its case', () => {
     assert.equal(emailSchema.parse(' Home@Example.COM '), 'home@example.com');
+  });
+
+  test('accepts an ampersand', () => {
+    assert.equal(emailSchema.parse('r&d@example.com'), 'r&d@example.com');
+  });
+
+  for (const address of ['home@example', 'home@example.com,pro@example.com']) {
+    test(`rejects ${address}`, () => {
+      assert.equal(emailSchema.safeParse(address).success, false);
+    });
+  }
+});
+
+describe('instantSchema', () => {
+  test('accepts a time without seconds', () => {
+    assert.deepEqual(
+      instantSchema.parse('2025-03-01T10:00+01:00'),
+      new Date('2025-03-01T09:00:00Z'),
+    );
+  });
+
+  test('rejects a time without an offset', () => {
+    assert.throws(() => instantSchema.parse('2025-03-01T10:00:00'), /with an offset/);
   });
 });
 
