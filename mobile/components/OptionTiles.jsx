@@ -3,13 +3,12 @@ import { getColumnCount, splitIntoRows } from '../helpers/grid';
 import { sizes, spacing } from '../theme';
 import OptionTile from './OptionTile';
 
-// Leaves a margin around the longest mode name, in bold.
-const MIN_TILE_WIDTH = 60;
+const MIN_TILE_WIDTH = 54;
 
 /** A single choice among icon tiles, which wrap into rows of similar length. */
 const OptionTiles = ({ label, options, value, pendingValue, onChange, isDisabled }) => {
   const { width, fontScale } = useWindowDimensions();
-  // The smaller gap keeps five tiles on one row of a 360-point window.
+  // The smaller gap keeps five tiles on one row.
   const gap = width < sizes.narrowWidth ? spacing.xs : spacing.sm;
   const maxColumnCount = getColumnCount({
     width: Math.min(width, sizes.readableWidth) - 2 * spacing.lg,
