@@ -38,13 +38,21 @@ export class BrokerConnection extends EventEmitter {
     return this.#client.connected;
   }
 
-  /** At QoS 1, Mosquitto silently drops the retained messages that exceed its queue limit. */
+  /** At QoS 1, Mosquitto silently drops all but about 1,000 of the retained messages. */
   subscribeTopics(topics) {
     if (!this.isConnected || topics.length === 0) return;
     this.#client.subscribe(topics, { qos: 0 }, (error) => {
       if (error && this.isConnected) {
         this.#logger.warn({ topics, reason: error.message }, 'The broker refused a subscription');
       }
+    });
+  }
+
+  /** A broker queues the retained messages of a subscription before it reads the unsubscription. */
+  fetchRetainedMessages(filters) {
+    if (!this.isConnected) return;
+    this.#client.subscribe(filters, { qos: 0 }, () => {
+      for (const filter of filters) this.unsubscribeTopic(filter);
     });
   }
 

@@ -1,7 +1,12 @@
 import { buildAppliances } from './appliances/appliances.js';
 import { describeAppliance } from './appliances/description.js';
 import { isRoomTemperature } from './appliances/sensors.js';
-import { isActuator, parseConfigId, parseEntities } from './discovery/entities.js';
+import {
+  APPLIANCE_COMPONENTS,
+  isActuator,
+  parseConfigId,
+  parseEntities,
+} from './discovery/entities.js';
 import { EntityGroups } from './discovery/entityGroups.js';
 
 const ROOM_SENSOR_CLASSES = ['temperature', 'carbon_dioxide', 'pm25', 'aqi'];
@@ -27,7 +32,7 @@ function explainUnusedEntity(entity, hasAppliance) {
   const { component } = entity;
   if (isActuator(entity)) return `unsupported component "${component}"`;
   if (component === 'sensor') return explainUnusedSensor(entity, hasAppliance);
-  if (['climate', 'water_heater', 'fan'].includes(component)) {
+  if (APPLIANCE_COMPONENTS.includes(component)) {
     return `${component} without a usable topic`;
   }
   return `not a known heating, hot-water or ventilation ${component}`;

@@ -1,7 +1,6 @@
 import { COMMAND_TIMEOUT_MS } from '@inglenook/domain/commands';
-import { SECOND_MS } from '@inglenook/domain/durations';
+import { MAX_DISCOVERY_DELAY_MS, scheduleAnnouncements } from './announcementSchedule.js';
 import { BrokerConnection } from './brokerConnection.js';
-import { Debouncer } from './debouncer.js';
 import { DeviceAnnouncer } from './deviceAnnouncer.js';
 import { DeviceRegistry } from './deviceRegistry.js';
 import { listConfigTopicFilters, parseConfigId } from './discovery/entities.js';
@@ -10,12 +9,11 @@ import { SettingSender } from './settingSender.js';
 import { StateRouter } from './stateRouter.js';
 
 const DISCOVERY_QUIET_MS = 250;
-const MAX_DISCOVERY_DELAY_MS = 5 * SECOND_MS;
 
 function routeMessages({ connection, registry, router }, discoveryPrefix) {
   connection.on('connect', () => {
     connection.subscribeTopics(listConfigTopicFilters(discoveryPrefix));
-    for (const topic of router.listTopics()) connection.subscribeTopics([topic]);
+    router.subscribeAllTopics();
   });
   connection.on('message', (message) => {
     const configId = parseConfigId(message.topic, discoveryPrefix);
@@ -33,38 +31,6 @@ function routeDeviceEvents({ connection, registry, announcer, sender }) {
   connection.on('close', () => {
     for (const device of registry.listDevices()) announcer.announcePower(device);
   });
-}
-
-/**
- * Discovery has no end marker, so the list is announced when changes pause. The first pause of a
- * connection ends the retained configs: their state topics are subscribed by then, so that is when
- * publishers are asked to send everything again.
- */
-function scheduleAnnouncements({ connection, registry, announcer }, discoveryPrefix, quietMs) {
-  let isConfigRequestDue = false;
-  const handlePause = () => {
-    if (!isConfigRequestDue) return announcer.announceDevices();
-    isConfigRequestDue = false;
-    connection.requestConfigs(discoveryPrefix);
-    debouncer.requestCall();
-  };
-  const debouncer = new Debouncer(handlePause, { quietMs, maxDelayMs: MAX_DISCOVERY_DELAY_MS });
-  const handleConnectionChange = () => {
-    isConfigRequestDue = connection.isConnected;
-    debouncer.requestCall();
-  };
-
-  connection.on('connect', handleConnectionChange);
-  connection.on('close', handleConnectionChange);
-  connection.on('message', ({ topic, isRetained }) => {
-    if (!isRetained) return;
-    // Retained configs are finite, so they are awaited even past the maximum delay.
-    if (parseConfigId(topic, discoveryPrefix)) debouncer.cancelCall();
-    debouncer.requestCall();
-  });
-  registry.on('change', () => debouncer.requestCall());
-  registry.on('add', (device) => device.on('onlineChange', () => debouncer.requestCall()));
-  return debouncer;
 }
 
 /**

@@ -21,8 +21,9 @@ export class StateRouter {
     this.#connection = connection;
   }
 
-  listTopics() {
-    return [...this.#routes.keys()];
+  /** Also makes the broker send each topic's retained message again. */
+  subscribeAllTopics() {
+    for (const topic of this.#routes.keys()) this.#connection.subscribeTopics([topic]);
   }
 
   /**

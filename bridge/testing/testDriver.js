@@ -12,8 +12,10 @@ import { createTemporaryDirectory } from './temporaryDirectory.js';
  */
 export async function startRecordingBroker(context) {
   let isReachable = true;
+  const topicsToDrop = new Set();
   const { url, aedes, stopBroker } = await startBroker({
     authenticate: (_client, _username, _password, callback) => callback(null, isReachable),
+    authorizeForward: (_client, packet) => (topicsToDrop.delete(packet.topic) ? null : packet),
   });
   context.after(stopBroker);
 
@@ -29,6 +31,9 @@ export async function startRecordingBroker(context) {
     publishRetained(topic, value) {
       const payload = typeof value === 'string' ? value : JSON.stringify(value);
       return promisify(aedes.publish).call(aedes, { topic, payload, retain: true });
+    },
+    dropNextDelivery(topic) {
+      topicsToDrop.add(topic);
     },
     setReachable(nextIsReachable) {
       isReachable = nextIsReachable;

@@ -13,9 +13,17 @@ import { configSchema } from './configSchema.js';
  * @property {object} config Validated, with long key names and complete topics.
  */
 
-const COMPONENTS = ['climate', 'water_heater', 'fan', 'sensor', 'select', 'number', 'switch'];
+export const APPLIANCE_COMPONENTS = ['climate', 'water_heater', 'fan'];
+const CONTROL_COMPONENTS = ['select', 'number', 'switch'];
 /** Never controlled. They show that their device is not a room sensor. */
 const ACTUATOR_COMPONENTS = ['light', 'cover', 'lock', 'valve'];
+const COMPONENTS = [
+  'sensor',
+  ...APPLIANCE_COMPONENTS,
+  ...CONTROL_COMPONENTS,
+  ...ACTUATOR_COMPONENTS,
+];
+
 const INHERITED_KEY_PATTERN =
   /^(~|device|state_topic|command_topic|availability.*|payload_(not_)?available)$/;
 
@@ -56,7 +64,7 @@ function isValidLocalId(id) {
 }
 
 function parseEntity(id, component, rawConfig) {
-  if (!COMPONENTS.includes(component) && !isActuator({ component })) {
+  if (!COMPONENTS.includes(component)) {
     return { id, reason: `unsupported component ${JSON.stringify(component)}` };
   }
   const { data, error } = configSchema.safeParse(rawConfig);
@@ -99,9 +107,22 @@ function parsePayload(id, payload) {
     : [parseEntity(id, component, data)];
 }
 
-/** @returns {string[]} The two filters that match every config topic. */
-export function listConfigTopicFilters(discoveryPrefix) {
-  return [`${discoveryPrefix}/+/+/config`, `${discoveryPrefix}/+/+/+/config`];
+/** @returns {string[]} The two filters that match the config topics of `component`, or of all. */
+export function listConfigTopicFilters(discoveryPrefix, component = '+') {
+  const baseTopic = `${discoveryPrefix}/${component}`;
+  return [`${baseTopic}/+/config`, `${baseTopic}/+/+/config`];
+}
+
+/** @returns {string[][]} The filters of the configs that the driver reads, in batches. */
+export function listConfigFilterBatches(discoveryPrefix) {
+  const batches = [
+    ['sensor'],
+    CONTROL_COMPONENTS,
+    ['device', ...APPLIANCE_COMPONENTS, ...ACTUATOR_COMPONENTS],
+  ];
+  return batches.map((components) =>
+    components.flatMap((component) => listConfigTopicFilters(discoveryPrefix, component)),
+  );
 }
 
 /** @returns {string|null} `<component>/[<node_id>/]<object_id>`, or null for any other topic. */
