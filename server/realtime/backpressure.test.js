@@ -141,6 +141,25 @@ describe('a flooding bridge', () => {
     assert.equal(phone.listPayloads('deviceState').length, 5000);
   });
 
+  for (const [description, message, waitForOtherWork] of [
+    ['an unknown message', { type: 'unknown' }, () => setImmediate()],
+    ['a large message', { type: 'ping', payload: 'x'.repeat(100_000) }, () => delay(10)],
+  ]) {
+    test(`lets other work run after ${description}`, async (context) => {
+      const { connection } = await createConnection(context);
+      new BridgeEndpoint(server).acceptConnection(connection, 'A4C138F209BE');
+      const executionOrder = [];
+
+      connection.socket.emit('message', Buffer.from(JSON.stringify(message)));
+      await Promise.all([
+        connection.queueTask(() => executionOrder.push('next task')),
+        waitForOtherWork().then(() => executionOrder.push('other work')),
+      ]);
+
+      assert.deepEqual(executionOrder, ['other work', 'next task']);
+    });
+  }
+
   test('does not block the command of another home', async () => {
     const floodingHome = await createHome(server);
     const home = await createHome(server);

@@ -1,3 +1,4 @@
+import { setImmediate, setTimeout as delay } from 'node:timers/promises';
 import { BRIDGE_TO_SERVER_SCHEMAS } from '@inglenook/domain/bridgeMessages';
 import { MAX_BRIDGE_MESSAGE_BYTES } from '@inglenook/domain/limits';
 import { chunk, limitAsync, range, sample } from 'es-toolkit';
@@ -17,6 +18,9 @@ const MAX_CONCURRENT_SETUP_COUNT = 4;
 const CONTACT_BATCH_SIZE = 500;
 // While PostgreSQL stores one writer's batch, this process prepares another's.
 const STATE_WRITER_COUNT = 3;
+// Parsing a large message blocks the process, so a bridge's large messages are read at a set rate.
+const LARGE_MESSAGE_BYTES = 10_000;
+const LARGE_MESSAGE_BYTES_PER_MS = 2000;
 
 function hasSentHello(connection) {
   return connection.connectionNumber !== null;
@@ -104,11 +108,13 @@ export class BridgeEndpoint {
   }
 
   async #handleMessage(connection, data) {
+    if (data.length > LARGE_MESSAGE_BYTES) await delay(data.length / LARGE_MESSAGE_BYTES_PER_MS);
     const { type, payload: rawPayload } = parseMessage(data);
     // States are batched; every other message must see the ones that came before it.
     if (type !== 'deviceState') await connection.stateWriter.flushStates(connection);
-    if (type === 'ping') return connection.sendMessage('pong');
-    if (!BRIDGE_TO_SERVER_SCHEMAS.has(type)) return;
+    if (type === 'ping') connection.sendMessage('pong');
+    // A ping or an unknown type waits for no I/O, so a flood of them would starve other sockets.
+    if (!BRIDGE_TO_SERVER_SCHEMAS.has(type)) return setImmediate();
 
     const payload = parseInput(BRIDGE_TO_SERVER_SCHEMAS.get(type), rawPayload);
     if (type === 'hello') {
