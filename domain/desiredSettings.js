@@ -14,8 +14,8 @@ import { parseCommandValue } from './commands.js';
  * @property {string|null} slotKey Identifies the last schedule slot that has been dealt with.
  * @property {Date} applyAt Only a state newer than this confirms it.
  * @property {'pending'|'confirmed'|'overridden'} status `overridden` means by the user.
- * @property {{ field: string, value: string }|null} unconfirmedOverride The user's command that
- *   overrode it, until the device reports that value.
+ * @property {{ field: string, value: * }|null} unchangedReading The reading that an overriding
+ *   command was sent to change. Null once it has changed.
  * @property {Date} pendingSince
  * @property {Date|null} resolvedAt When it was last confirmed or overridden.
  * @property {{ id: string, field: string, value: string, source: string, status: string }|null}

@@ -2,7 +2,7 @@ import { queryRows } from '../database/query.js';
 
 const SETTING_COLUMNS = `device_id, field, value, setpoint_c, source, absence_id, slot_key,
   apply_at, status, pending_since, resolved_at, attempt_count, next_attempt_at, is_command_required,
-  deviated_at, reapply_until, unconfirmed_override`;
+  deviated_at, reapply_until, unchanged_reading`;
 
 /** @returns {Promise<import('@inglenook/domain/desiredSettings').DesiredSetting[]>} */
 export function listDesiredSettings(database, siteIds) {
@@ -54,13 +54,13 @@ export async function upsertDesiredSettings(database, desiredSettings) {
     `INSERT INTO desired_settings (${SETTING_COLUMNS}, command_id)
      SELECT "deviceId", field, value, "setpointC", source, "absenceId", "slotKey", "applyAt", status,
             "pendingSince", "resolvedAt", "attemptCount", "nextAttemptAt", "isCommandRequired",
-            "deviatedAt", "reapplyUntil", "unconfirmedOverride", (command ->> 'id')::uuid
+            "deviatedAt", "reapplyUntil", "unchangedReading", (command ->> 'id')::uuid
      FROM jsonb_to_recordset($1) AS desired (
        "deviceId" uuid, field text, value text, "setpointC" float8, source text, "absenceId" uuid,
        "slotKey" text, "applyAt" timestamptz, status text, "pendingSince" timestamptz,
        "resolvedAt" timestamptz, "attemptCount" integer, "nextAttemptAt" timestamptz,
        "isCommandRequired" boolean, "deviatedAt" timestamptz, "reapplyUntil" timestamptz,
-       "unconfirmedOverride" jsonb, command jsonb
+       "unchangedReading" jsonb, command jsonb
      )
      ON CONFLICT (device_id, field) DO UPDATE
      SET value = excluded.value,
@@ -78,7 +78,7 @@ export async function upsertDesiredSettings(database, desiredSettings) {
          is_command_required = excluded.is_command_required,
          deviated_at = excluded.deviated_at,
          reapply_until = excluded.reapply_until,
-         unconfirmed_override = excluded.unconfirmed_override`,
+         unchanged_reading = excluded.unchanged_reading`,
     [JSON.stringify(desiredSettings)],
   );
 }

@@ -1,7 +1,8 @@
 import { groupBy, keyBy } from 'es-toolkit';
+import { reviewCommand } from './commandReview.js';
 import { attachCommand, selectSettingsToSend } from './settingDispatch.js';
 import { mergeDueSettings, mergeUndoSettings } from './settingMerge.js';
-import { reviewCommand, reviewReports } from './settingReview.js';
+import { reviewReports } from './settingReview.js';
 
 // Each step takes a site's PlanningDevices and returns them with their desired settings updated.
 

@@ -117,14 +117,10 @@ describe('sending between planning runs', () => {
   }
 
   async function acknowledgeCommands({ bridge }, commandCount) {
-    for (const command of bridge.listPayloads('command').slice(0, commandCount)) {
-      await bridge.sendAcknowledgement(command);
+    for (let index = 0; index < commandCount; index += 1) {
+      await bridge.sendAcknowledgement(bridge.listPayloads('command')[index]);
+      await bridge.flushEvents();
     }
-    await bridge.flushEvents();
-  }
-
-  function countCommandedDevices(home) {
-    return new Set(home.listCommands()).size;
   }
 
   test('sends the next 5 settings when the bridge has answered 5', async () => {
@@ -132,7 +128,25 @@ describe('sending between planning runs', () => {
 
     await acknowledgeCommands(home, 5);
 
-    assert.equal(countCommandedDevices(home), 10);
+    assert.equal(home.listCommands().length, 10);
+  });
+
+  test('sends each setting once', async () => {
+    const home = await createSuspendedHome();
+
+    await acknowledgeCommands(home, 13);
+
+    assert.equal(home.listCommands().length, 13);
+  });
+
+  test('sends nothing after a device came back online, since it may have changed', async () => {
+    const home = await createSuspendedHome();
+    await home.setDeviceOnline('radiator9', false);
+    await home.setDeviceOnline('radiator9', true);
+
+    await acknowledgeCommands(home, 5);
+
+    assert.equal(home.listCommands().length, 5);
   });
 
   test('sends nothing while a command is pending', async () => {
@@ -140,7 +154,7 @@ describe('sending between planning runs', () => {
 
     await acknowledgeCommands(home, 4);
 
-    assert.equal(countCommandedDevices(home), 5);
+    assert.equal(home.listCommands().length, 5);
   });
 
   test('sends no frost protection after returnAt', async () => {
@@ -149,7 +163,7 @@ describe('sending between planning runs', () => {
 
     await acknowledgeCommands(home, 5);
 
-    assert.equal(countCommandedDevices(home), 5);
+    assert.equal(home.listCommands().length, 5);
   });
 
   test('sends nothing after a reconnection, since the bridge may have run its plan', async () => {
@@ -159,7 +173,8 @@ describe('sending between planning runs', () => {
 
     await acknowledgeCommands(home, 5);
 
-    assert.equal(countCommandedDevices(home), 5);
+    // The reconnection delivers the 5 pending commands again.
+    assert.equal(new Set(home.listCommands()).size, 5);
   });
 });
 
@@ -291,6 +306,30 @@ describe("a user's command", () => {
     await home.advanceTo(1);
 
     assert.deepEqual(home.listCommands(), ['radiator frostProtection', 'radiator eco']);
+  });
+
+  test('holds when the connection dropped before its acknowledgement', async () => {
+    const home = await createUnacknowledgedHome();
+    await home.setModeFromApp('radiator', 'eco');
+    await home.bridge.disconnect();
+    home.setModeUnreported('radiator', 'eco');
+    await home.advanceTo(1);
+
+    await home.reconnectBridge();
+    await home.advanceTo(2);
+
+    assert.deepEqual(home.listCommands(), ['radiator frostProtection', 'radiator eco']);
+  });
+
+  test('that was lost does not undo a later change by hand', async () => {
+    const home = await createUnacknowledgedHome();
+    await home.setModeFromApp('radiator', 'off');
+    await home.advanceBy(COMMAND_TIMEOUT_MS);
+
+    await home.reportReadings('radiator', { mode: 'eco' });
+    await home.advanceTo(1);
+
+    assert.deepEqual(home.listCommands(), ['radiator frostProtection', 'radiator off']);
   });
 
   test('holds when a later one fails', async () => {

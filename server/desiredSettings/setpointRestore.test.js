@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
+import { COMMAND_TIMEOUT_MS } from '@inglenook/domain/commands';
 import { MINUTE_MS, SECOND_MS } from '@inglenook/domain/durations';
 import { createAbsentHome } from '../testing/absences.js';
 import { postCommand } from '../testing/factories.js';
@@ -70,6 +71,27 @@ describe('a valve that returns to its mode but not to its setpoint', () => {
     assert.equal(getSetpointC(home), 23);
   });
 
+  test("is sent the user's setpoint again when that command was lost", async () => {
+    const home = await createColdReturnedHome();
+    home.bridge.isAcknowledging = false;
+
+    await postCommand(home, home.devices.valve, { field: 'setpointC', value: '23' });
+    await home.settlePlanning();
+    await home.advanceBy(COMMAND_TIMEOUT_MS);
+
+    assert.deepEqual(home.listCommands().slice(2), ['valve 23', 'valve 23']);
+  });
+
+  test('gets its mode again when the setpoint changes it', async () => {
+    const home = await createColdReturnedHome();
+    home.setModeUnreported('valve', 'auto');
+
+    await home.advanceBy(FIRST_RETRY_DELAY_MS);
+    await home.advanceTo(19);
+
+    assert.deepEqual(home.listCommands().slice(2), ['valve 21', 'valve heat']);
+  });
+
   test('gets the prior setpoint after an absence that follows at once', async () => {
     const home = await createColdReturnedHome();
 
@@ -122,4 +144,14 @@ describe('a valve that changes its setpoint after it confirmed the return', () =
 
     assert.equal(home.getMode('valve'), 'off');
   });
+});
+
+test('a valve that leaves the setpoint of its warm-up is listed as not following', async () => {
+  const home = await createValveHome();
+  await home.editAbsence(await home.getAbsence(), { isPreheatEnabled: true });
+  await home.advanceTo(17);
+
+  await home.reportReadings('valve', { setpointC: 7 });
+
+  assert.deepEqual((await home.getAbsence()).notFollowingDeviceIds, [home.devices.valve.id]);
 });

@@ -5,9 +5,8 @@ import { getSetpointCommand, isSetpointOutstanding } from './setpointRestore.js'
 export const MAX_PENDING_COMMAND_COUNT = 5;
 
 /** Sending at once supersedes the outdated command, which a reconnection would deliver. */
-function hasOutdatedCommand(desired) {
-  if (desired.command === null) return false;
-  return ![desired.value, getSetpointCommand(desired).value].includes(desired.command.value);
+function hasOutdatedCommand({ command, value, setpointC }) {
+  return command !== null && command.value !== value && Number(command.value) !== setpointC;
 }
 
 function isAttemptDue(desired, now) {
@@ -42,7 +41,7 @@ export function selectSettingsToSend(bridge, devices, now) {
  * @returns {object} `desired` with a new command, which the caller issues.
  */
 export function attachCommand(desired, state) {
-  const isSetpointNext = desired.attemptCount > 0 && isSetpointOutstanding(desired, state);
+  const isSetpointNext = desired.attemptCount > 0 && isSetpointOutstanding(state, desired);
   const { field, value } = isSetpointNext ? getSetpointCommand(desired) : desired;
   return {
     ...desired,

@@ -25,7 +25,7 @@ function createDesiredSetting(previous, setting, now) {
     slotKey: setting.slotKey,
     applyAt: setting.applyAt,
     status: 'pending',
-    unconfirmedOverride: null,
+    unchangedReading: null,
     pendingSince: isContinuingRestore ? previous.pendingSince : now,
     resolvedAt: null,
     command: previous?.command ?? null,

@@ -2,7 +2,7 @@ import { isSettingApplied } from '@inglenook/domain/commands';
 import { isRestore } from '@inglenook/domain/desiredSettings';
 import { MINUTE_MS } from '@inglenook/domain/durations';
 import { addMilliseconds } from '../dates.js';
-import { isAtFrostSetpoint } from './setpointRestore.js';
+import { isAppliedWithSetpoint, isAtFrostSetpoint } from './setpointRestore.js';
 import { confirmSetting, reopenSetting, scheduleRetry } from './settingStatus.js';
 
 // A deviation this soon after a reconnection or a restore is a fault, not a change by hand.
@@ -28,7 +28,7 @@ function monitorOutdatedState(desired, now) {
 
 function monitorDeviation(desired, { device: { state, online }, bridge, now }) {
   if (desired.status === 'pending' || !online || !bridge.isReachable) return desired;
-  if (isSettingApplied(state, desired)) return { ...desired, deviatedAt: null };
+  if (isAppliedWithSetpoint(state, desired)) return { ...desired, deviatedAt: null };
   if (desired.reapplyUntil !== null) {
     if (state?.ts < desired.applyAt) return monitorOutdatedState(desired, now);
     if (now < desired.reapplyUntil) return reopenSetting(desired, now);
@@ -39,15 +39,19 @@ function monitorDeviation(desired, { device: { state, online }, bridge, now }) {
 
 /** The device rejoins the absence when the user's command was lost, or was undone by hand. */
 function monitorOverride(desired, { device, bridge, now }) {
-  const { unconfirmedOverride } = desired;
-  if (unconfirmedOverride !== null && isSettingApplied(device.state, unconfirmedOverride)) {
-    return { ...desired, unconfirmedOverride: null };
+  const { unchangedReading: reading } = desired;
+  if (reading !== null && (device.state?.[reading.field] ?? null) !== reading.value) {
+    return { ...desired, unchangedReading: null };
   }
-  if (now - desired.resolvedAt < LATE_COMMAND_WINDOW_MS) return desired;
+  // The state that shows the user's command may only follow the reconnection.
+  if (reading !== null && (device.isReconnected || bridge.isReconnected)) {
+    return { ...desired, resolvedAt: now };
+  }
+  const isReachable = device.online && bridge.isReachable;
+  if (!isReachable || now - desired.resolvedAt < LATE_COMMAND_WINDOW_MS) return desired;
 
-  const isApplied = device.online && bridge.isReachable && isSettingApplied(device.state, desired);
-  if (isApplied) return confirmSetting(desired, now);
-  return unconfirmedOverride === null ? desired : reopenSetting(desired, now);
+  if (isSettingApplied(device.state, desired)) return confirmSetting(desired, now);
+  return reading === null ? desired : reopenSetting(desired, now);
 }
 
 /** @returns {Date | null} Until when a confirmed restore is monitored; null for other settings. */
@@ -56,9 +60,10 @@ export function getRestoreMonitoringDeadline(desired) {
   return desired.reapplyUntil ?? addMilliseconds(desired.resolvedAt, REAPPLY_WINDOW_MS);
 }
 
-function hasAbsenceSetting(restore, { id, state }, absence) {
-  const entry = absence.entries[id];
-  return entry !== undefined && isSettingApplied(state, entry) && !isSettingApplied(state, restore);
+function hasAbsenceSetting(device, absence) {
+  const entry = absence.entries[device.id];
+  if (entry?.action === 'frostProtection' && isAtFrostSetpoint(device)) return true;
+  return entry !== undefined && isSettingApplied(device.state, entry);
 }
 
 /**
@@ -70,8 +75,7 @@ function monitorRestore(desired, { absence, device, now }) {
   if (deadline === null) return desired;
 
   const { state } = device;
-  const isTurnedDown =
-    hasAbsenceSetting(desired, device, absence) || isAtFrostSetpoint(desired, device);
+  const isTurnedDown = hasAbsenceSetting(device, absence) && !isAppliedWithSetpoint(state, desired);
   if (isTurnedDown && state.ts < desired.applyAt) return monitorOutdatedState(desired, now);
   if (isTurnedDown && now - desired.resolvedAt < REAPPLY_WINDOW_MS) {
     return scheduleRetry({ ...desired, applyAt: now, deviatedAt: desired.deviatedAt ?? now }, now);

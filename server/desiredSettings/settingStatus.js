@@ -11,7 +11,7 @@ export function confirmSetting(desired, resolvedAt) {
   return { ...desired, status: 'confirmed', command: null, resolvedAt };
 }
 
-/** An overridden setting is neither sent nor monitored. */
+/** An overridden setting is not sent, and raises no alert. */
 export function overrideSetting(desired, resolvedAt) {
   return { ...desired, status: 'overridden', command: null, deviatedAt: null, resolvedAt };
 }

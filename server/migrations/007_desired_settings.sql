@@ -10,7 +10,7 @@ CREATE TABLE desired_settings (
   slot_key text,
   apply_at timestamptz NOT NULL,
   status text NOT NULL CHECK (status IN ('pending', 'confirmed', 'overridden')),
-  unconfirmed_override jsonb,
+  unchanged_reading jsonb,
   pending_since timestamptz NOT NULL,
   resolved_at timestamptz,
   command_id uuid REFERENCES commands ON DELETE SET NULL,
@@ -35,7 +35,7 @@ BEGIN
     AND (field = NEW.field OR (NEW.field = 'mode' AND source = 'absenceStart'));
   IF NEW.field = 'setpointC' THEN
     UPDATE desired_settings
-    SET setpoint_c = NULL
+    SET setpoint_c = NEW.value::double precision
     WHERE device_id = NEW.device_id AND setpoint_c IS NOT NULL;
   END IF;
   RETURN NULL;

@@ -29,7 +29,7 @@ export function listBridgePlans(database, siteIds) {
   );
 }
 
-/** @returns {Promise<boolean>} Whether planning has handled this connection and every deadline. */
+/** @returns {Promise<boolean>} Whether planning has handled every reconnection and deadline. */
 export async function isPlanningUpToDate(database, { bridgeId, connectionNumber }, now) {
   const plan = await queryRow(
     database,
@@ -37,7 +37,10 @@ export async function isPlanningUpToDate(database, { bridgeId, connectionNumber 
      FROM bridge_syncs
      JOIN bridge_plans USING (bridge_id, sync_count)
      JOIN bridges ON bridges.id = bridge_id
-     WHERE bridge_id = $1 AND connection_number = $2`,
+     WHERE bridge_id = $1 AND connection_number = $2
+       AND (
+         SELECT count(reconnected_device_id) FROM planning_requests WHERE site_id = bridges.site_id
+       ) = 0`,
     [bridgeId, connectionNumber],
   );
   return plan !== null && plan.nextRunAt > now;
