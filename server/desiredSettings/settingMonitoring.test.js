@@ -9,12 +9,16 @@ import { startTestServer } from '../testing/testServer.js';
 const server = await startTestServer();
 after(() => server.destroyServer());
 
-async function reconnectWithoutStates(home, context) {
+function withholdStates(home, context) {
   const { connection } = home.bridge;
   const sendMessage = connection.sendMessage.bind(connection);
   context.mock.method(connection, 'sendMessage', (type, payload) => {
     if (type !== 'deviceState') sendMessage(type, payload);
   });
+}
+
+async function reconnectWithoutStates(home, context) {
+  withholdStates(home, context);
   await home.reconnectBridge();
 }
 
@@ -98,6 +102,21 @@ describe('a power cut', () => {
 
     assert.equal(home.listCommands().length, 1);
   });
+});
+
+test('a bridge that is paired again during an absence gets its settings again', async (context) => {
+  const home = await createAbsentHome(server);
+  const { api, siteId, bridge } = home;
+  await home.advanceTo(1);
+  await home.reportReadings('radiator', {});
+  await api.delete(`/bridges/${bridge.bridgeId}`);
+  withholdStates(home, context);
+
+  await api.post('/bridges', { bridgeId: bridge.bridgeId, siteId });
+  await bridge.flushEvents();
+  await home.settlePlanning();
+
+  assert.deepEqual(home.listCommands(), ['radiator frostProtection', 'radiator frostProtection']);
 });
 
 describe('a start that the bridge applied by itself', () => {

@@ -52,5 +52,9 @@ export function reviewReports(desired, reports) {
 
   const afterOutage = reviewAppliedSetting(desired, reports.device, reports.now);
   if (afterOutage.status === 'confirmed') return monitorSetting(afterOutage, reports);
-  return expireReport(reviewPendingSetting(afterOutage, reports), reports.now);
+
+  const reviewed = reviewPendingSetting(afterOutage, reports);
+  // A state from before the reconnection may be contradicted by those that follow it.
+  const isProvisional = reviewed.status === 'confirmed' && reports.bridge.isReconnected;
+  return isProvisional ? monitorSetting(reviewed, reports) : expireReport(reviewed, reports.now);
 }
