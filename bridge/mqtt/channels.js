@@ -11,6 +11,7 @@ import { renderTemplate } from './templates.js';
  * @property {string[]} [options] The values that can be sent, in the device's own spelling.
  * @property {string} [defaultValue] The value of a message that does not hold one.
  * @property {number} [expiryMs] How long a report stays valid.
+ * @property {boolean} [isScheduleControl] A `select` or `switch` that serves as a preset.
  */
 
 /** Options match without case and separators: `Frost protection` is `frost_protection`. */

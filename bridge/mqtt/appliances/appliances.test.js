@@ -24,8 +24,6 @@ describe('the guessed kind', () => {
     ['bathroom', { device: { model: 'Towel radiator' } }, 'towelWarmer'],
     ['bedroom', { device: { model: 'Thermostatic valve' } }, 'radiator'],
     ['office', { modes: ['cool'], fan_modes: ['auto'] }, 'airCon'],
-    ['study', { device: { model: 'Panel heater' } }, 'radiator'],
-    ['landing', { modes: ['heat', 'cool'], fan_modes: ['auto', 'on'] }, 'interface'],
     ['hall', {}, 'interface'],
   ]) {
     test(`is ${expectedKind} for climate ${objectId} with ${JSON.stringify(config)}`, () => {

@@ -15,7 +15,6 @@ import { createNamedSpeeds } from './fanSpeeds.js';
 import { guessKind } from './kinds.js';
 import { getHvacNames } from './modelExceptions.js';
 import { createTemperatureChannels } from './temperatures.js';
-import { createFan } from './ventilation.js';
 
 /** @type {import('./appliances.js').ModeRules} */
 const CLIMATE_MODE_RULES = { readMode, listModeWrites, listRestoreWrites, isEmulatedMode };
@@ -61,29 +60,6 @@ function createModeChannels(config) {
   return { mode, preset: UNUSED_CHANNEL, power: { ...powerSwitch, ...presetTopics } };
 }
 
-/**
- * A fan coil announces its blower as a `fan` without a name of its own. As a separate ventilation
- * unit, an absence would stop it, and frost protection would have no effect.
- */
-function findBlower(entity, groupEntities) {
-  if (entity.config.name || entity.config.fan_modes) return null;
-  const fan = groupEntities.find(({ component, config }) => component === 'fan' && !config.name);
-  const blower = fan && createFan(fan);
-  return blower?.channels.fanSpeed ? blower : null;
-}
-
-/** @returns {{ channel: object, fanSpeeds?: object, entity?: object }} */
-function findFanControl(entity, groupEntities) {
-  const blower = findBlower(entity, groupEntities);
-  if (blower) {
-    const fanSpeeds = { ...blower.fanSpeeds, canStop: false };
-    return { channel: blower.channels.fanSpeed, fanSpeeds, entity: blower.entity };
-  }
-  const { config } = entity;
-  const channel = createChoiceChannel(getPrefixedTopics(config, 'fan_mode'), config.fan_modes);
-  return { channel, fanSpeeds: createNamedSpeeds(channel.options) };
-}
-
 /** @returns {import('./appliances.js').Appliance|null} For a `climate` entity. */
 export function createClimate(entity, groupEntities) {
   const { component, config } = entity;
@@ -91,13 +67,12 @@ export function createClimate(entity, groupEntities) {
 
   const modeChannels = createModeChannels(config);
   const companions = findClimateCompanions(entity, groupEntities, modeChannels);
-  const fanControl = findFanControl(entity, groupEntities);
   const channels = {
     ...createTemperatureChannels(config),
     ...createSetpointPairChannels(config),
     ...modeChannels,
     ...Object.fromEntries(companions.map(({ channelName, channel }) => [channelName, channel])),
-    fanSpeed: fanControl.channel,
+    fanSpeed: createChoiceChannel(getPrefixedTopics(config, 'fan_mode'), config.fan_modes),
   };
   if (config.power_command_topic && !findOption(channels.mode.options, ['off'])) {
     channels.power = createPowerChannel(config);
@@ -105,13 +80,13 @@ export function createClimate(entity, groupEntities) {
 
   const appliance = {
     entity,
-    companions: [...companions, fanControl].map((companion) => companion.entity).filter(Boolean),
-    kind: channels.heatPumpMode ? 'heatPump' : guessKind(entity, fanControl.fanSpeeds),
+    companions: companions.map((companion) => companion.entity),
+    kind: channels.heatPumpMode ? 'heatPump' : guessKind(entity),
     channels,
     presets: channels.preset.options,
     hvacNames: getHvacNames(config),
     modeRules: CLIMATE_MODE_RULES,
-    fanSpeeds: fanControl.fanSpeeds,
+    fanSpeeds: createNamedSpeeds(channels.fanSpeed.options),
   };
   return { ...appliance, modes: MODES.filter((mode) => canSetMode(appliance, mode)) };
 }

@@ -30,7 +30,7 @@ function createScheduleSelectChannel(config) {
   const options = channel.options.filter(
     (option) => isManualPreset(option) || getPresetMode(option) === 'auto',
   );
-  return { ...channel, options };
+  return { ...channel, options, isScheduleControl: true };
 }
 
 /** @returns {import('../channels.js').Channel} A switch as a choice between two presets. */
@@ -43,6 +43,7 @@ function createPresetSwitchChannel(config, [onPreset, offPreset]) {
   return {
     ...topics,
     options: [onPreset, offPreset],
+    isScheduleControl: true,
     parseValue: (text) => presetsByPosition.get(parseValue(text)),
     formatValue: (preset) => formatValue(preset === onPreset),
   };

@@ -29,6 +29,9 @@ function createHeatPumpWrite(appliance, mode) {
 
 /** Leaves the preset that would override `mode`. */
 function listPresetExitWrites(appliance, { preset }, mode) {
+  // A separate control that has never reported could not be restored.
+  if (appliance.channels.preset.isScheduleControl && !preset) return [];
+
   const manualPreset = findManualPreset(appliance.presets);
   if (manualPreset && mode !== 'auto') return [{ channel: 'preset', value: manualPreset }];
   if (!getPresetMode(preset) || !appliance.channels.preset.commandTopic) return [];

@@ -308,3 +308,11 @@ describe('a suspension whose every request is sent twice', () => {
     fc.assert(property, { seed: 1, numRuns: 1000 });
   });
 });
+
+test('a setpoint that ended frost protection by hand is kept for its mode', () => {
+  const thermostat = createProtectedThermostat({}, HEATING_STATE);
+  thermostat.reportState({ setpoint: 23 });
+  thermostat.applySetting('mode', 'eco');
+
+  assert.deepEqual(thermostat.sendSetting('mode', 'heat'), ['mode=heat', 'setpoint=23']);
+});

@@ -35,6 +35,10 @@ export function findSnapshot({ snapshots }, mode) {
   return SUSPENDING_MODES.map((key) => snapshots[key]).find((snapshot) => snapshot?.mode === mode);
 }
 
+export function hasCurrentSnapshot({ snapshots }, mode) {
+  return Boolean(snapshots[mode]) && !snapshots[mode].isStale;
+}
+
 /**
  * A snapshot is taken once for each suspension: a repeated or retried request, or one that follows
  * a power cut, finds the device already changed.
@@ -45,7 +49,7 @@ export function findSnapshot({ snapshots }, mode) {
  */
 export function addSnapshot(state, requestedMode) {
   const { snapshots } = state.memory;
-  const hasSnapshot = snapshots[requestedMode] && !snapshots[requestedMode].isStale;
+  const hasSnapshot = hasCurrentSnapshot(state.memory, requestedMode);
   if (!SUSPENDING_MODES.includes(requestedMode) || state.mode === requestedMode || hasSnapshot) {
     return snapshots;
   }

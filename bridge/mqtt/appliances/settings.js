@@ -12,6 +12,7 @@ import {
   commitReportedChanges,
   createSnapshot,
   findSnapshot,
+  hasCurrentSnapshot,
   markSnapshotStale,
 } from './modeMemory.js';
 import {
@@ -49,9 +50,14 @@ function planSetpoint(appliance, { mode, values, memory }, setpointC) {
   );
 }
 
+/** A blower that does not offer speed 0 still takes it, to return to off after an absence. */
+function canSetFanSpeed({ channels, fanSpeeds }, speed) {
+  if (speed === 0 && channels.fanPower) return true;
+  return Boolean(fanSpeeds) && listFanSpeeds(getFanSpeedRange(fanSpeeds)).includes(speed);
+}
+
 function planFanSpeed(appliance, state, speed) {
-  const { fanSpeeds } = appliance;
-  if (!fanSpeeds || !listFanSpeeds(getFanSpeedRange(fanSpeeds)).includes(speed)) return null;
+  if (!canSetFanSpeed(appliance, speed)) return null;
   const memory = {
     ...state.memory,
     fanValues: selectFanValues(appliance, state, speed),
@@ -69,7 +75,8 @@ function planFanSpeed(appliance, state, speed) {
 /** Keeps the setpoint of the mode being left, unless it may still be that of an earlier mode. */
 function addCurrentSetpoint(appliance, { mode, values, memory }) {
   const setpoint = values[getSetpointChannelName(appliance, values.mode)];
-  const isSettled = memory.pendingMode?.mode !== mode && !memory.snapshots.frostProtection;
+  const isSettled =
+    memory.pendingMode?.mode !== mode && !hasCurrentSnapshot(memory, 'frostProtection');
   const hasSetpoint = mode && isSetpointAdjustable(mode) && getOwnSetpointRange(appliance);
   if (!isSettled || !hasSetpoint || !Number.isFinite(setpoint)) return memory.setpoints;
   return { ...memory.setpoints, [mode]: setpoint };
@@ -90,7 +97,7 @@ function listWrites(appliance, state, mode) {
 }
 
 function planMode(appliance, state, mode) {
-  if (!appliance.modes.includes(mode)) return null;
+  if (!appliance.modes.includes(mode) && !findSnapshot(state.memory, mode)) return null;
   const setpoints = addCurrentSetpoint(appliance, state);
   const writes = listWrites(appliance, { ...state, memory: { ...state.memory, setpoints } }, mode);
   if (writes.length === 0) return null;

@@ -42,8 +42,14 @@ function findPresetControl(channel) {
   return fanSpeeds ? { channel, fanSpeeds } : null;
 }
 
+/** A fan coil announces a `climate` and a `fan`, neither with a name of its own. */
+function isFanCoilBlower(entity, groupEntities) {
+  if (entity.config.name) return false;
+  return groupEntities.some(({ component, config }) => component === 'climate' && !config.name);
+}
+
 /** @returns {import('./appliances.js').Appliance|null} For a `fan` entity. */
-export function createFan(entity) {
+export function createFan(entity, groupEntities) {
   const { component, config } = entity;
   if (component !== 'fan') return null;
   const preset = createChoiceChannel(getPrefixedTopics(config, 'preset_mode'), config.preset_modes);
@@ -60,7 +66,9 @@ export function createFan(entity) {
   const channels = { mode: preset };
   if (channel) channels.fanSpeed = channel;
   if (hasPowerSwitch) channels.fanPower = createSwitchChannel(config);
-  const canStop = hasPowerSwitch || (fanSpeeds.canStop && !isAlwaysRunning);
+  const hasOffCommand = hasPowerSwitch || (fanSpeeds.canStop && !isAlwaysRunning);
+  // An absence stops ventilation, and without its blower a fan coil does not protect against frost.
+  const canStop = hasOffCommand && !isFanCoilBlower(entity, groupEntities);
   return createVentilation({
     entity,
     channels,

@@ -1,7 +1,15 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { createControlConfig, createFanConfig } from '../../testing/discoveryConfigs.js';
-import { createTestAppliance, createThermostat } from '../../testing/testAppliance.js';
+import {
+  createClimateConfig,
+  createControlConfig,
+  createFanConfig,
+} from '../../testing/discoveryConfigs.js';
+import {
+  createTestAppliance,
+  createTestAppliances,
+  createThermostat,
+} from '../../testing/testAppliance.js';
 
 const EMS_CONFIGS = {
   'select/ventilation_ventmode': createControlConfig('level', {
@@ -207,5 +215,27 @@ describe("an air conditioner's fan", () => {
 
   test('has no speed in auto', () => {
     assert.equal(createThermostat(config, { speed: 'auto' }).readings.fanSpeed, null);
+  });
+});
+
+describe("a fan on a thermostat's device", () => {
+  function createBlower(fanOverrides) {
+    const [, blower] = createTestAppliances({
+      'climate/coil': createClimateConfig(),
+      'fan/coil': createFanConfig(fanOverrides),
+    });
+    return blower;
+  }
+
+  test('does not offer speed 0 when neither has a name', () => {
+    assert.equal(createBlower().description.minFanSpeed, 1);
+  });
+
+  test('still takes speed 0, for a return to off', () => {
+    assert.deepEqual(createBlower().sendSetting('fanSpeed', '0'), ['power=OFF']);
+  });
+
+  test('offers speed 0 when it has a name', () => {
+    assert.equal(createBlower({ name: 'Extractor' }).description.minFanSpeed, 0);
   });
 });

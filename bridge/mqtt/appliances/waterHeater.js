@@ -16,7 +16,6 @@ import { createTemperatureChannels } from './temperatures.js';
 const COLD_WATER_C = 10;
 const MIN_USABLE_WATER_C = 35;
 
-/** A tank's holiday program only keeps it from freezing. An absence never selects it. */
 const OPTION_NAMES = {
   comfort: ['manual', 'electric', 'gas', 'heat_pump', 'performance', 'comfort', 'normal', 'on'],
   eco: ['eco'],
@@ -26,8 +25,16 @@ const OPTION_NAMES = {
   boost: ['high_demand', 'boost'],
 };
 
+/**
+ * A holiday program reads as frost protection, so that an absence can bring it back. The mode is not
+ * offered, because the program's temperature may be anything.
+ */
 function createTank(entity, channels, companions = []) {
-  return addSelectorModes({ entity, companions, kind: 'waterHeater', channels }, OPTION_NAMES);
+  const tank = addSelectorModes(
+    { entity, companions, kind: 'waterHeater', channels },
+    OPTION_NAMES,
+  );
+  return { ...tank, modes: tank.modes.filter((mode) => mode !== 'frostProtection') };
 }
 
 /** @returns {import('./appliances.js').Appliance|null} For a `water_heater` entity. */

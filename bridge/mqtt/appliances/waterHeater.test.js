@@ -73,6 +73,10 @@ describe('a water heater in its holiday program', () => {
     assert.equal(createTank(config, state).readings.mode, 'frostProtection');
   });
 
+  test('does not offer frost protection', () => {
+    assert.deepEqual(createTank(config, state).description.modes, ['comfort', 'eco', 'off']);
+  });
+
   for (const [mode, expectedCommand] of [
     ['frostProtection', 'mode=Holiday'],
     ['eco', 'mode=Eco'],
