@@ -1,25 +1,17 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
 import { COMMAND_TIMEOUT_MS } from '@inglenook/domain/commands';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@inglenook/domain/durations';
-import { suspendPlanning } from '../planning/planningQueries.js';
-import { createAbsentHome, listProblems } from '../testing/absences.js';
-import { createPlanningHome } from '../testing/planningHome.js';
+import { MINUTE_MS, SECOND_MS } from '@inglenook/domain/durations';
+import {
+  buildRadiators,
+  createAbsentHome,
+  createUnacknowledgedHome,
+  listProblems,
+} from '../testing/absences.js';
 import { startTestServer } from '../testing/testServer.js';
 
 const server = await startTestServer();
 after(() => server.destroyServer());
-
-function buildRadiators(count) {
-  return Array.from({ length: count }, (_, index) => ({ localId: `radiator${index}` }));
-}
-
-async function createUnacknowledgedHome(devices, absence) {
-  const home = await createPlanningHome(server, devices);
-  home.bridge.isAcknowledging = false;
-  await home.createAbsence(absence);
-  return home;
-}
 
 async function advancePastFirstRetry(home) {
   await home.advanceBy(COMMAND_TIMEOUT_MS);
@@ -28,7 +20,7 @@ async function advancePastFirstRetry(home) {
 
 describe('sending', () => {
   test('keeps at most 5 commands pending on a bridge', async () => {
-    const home = await createUnacknowledgedHome(buildRadiators(13));
+    const home = await createUnacknowledgedHome(server, buildRadiators(13));
 
     assert.equal(home.listCommands().length, 5);
   });
@@ -47,7 +39,7 @@ describe('sending', () => {
   });
 
   test('does not retry at the moment of the timeout', async () => {
-    const home = await createUnacknowledgedHome();
+    const home = await createUnacknowledgedHome(server);
 
     await home.advanceBy(COMMAND_TIMEOUT_MS);
 
@@ -55,7 +47,7 @@ describe('sending', () => {
   });
 
   test('retries within 5 seconds of the first timeout', async () => {
-    const home = await createUnacknowledgedHome();
+    const home = await createUnacknowledgedHome(server);
 
     await advancePastFirstRetry(home);
 
@@ -63,7 +55,7 @@ describe('sending', () => {
   });
 
   test('waits at least 15 minutes after many failed attempts', async () => {
-    const home = await createUnacknowledgedHome();
+    const home = await createUnacknowledgedHome(server);
     await server.pool.query(
       'UPDATE desired_settings SET attempt_count = 2000 WHERE device_id = $1',
       [home.devices.radiator.id],
@@ -76,7 +68,7 @@ describe('sending', () => {
   });
 
   test('retries at once when the bridge reconnects', async () => {
-    const home = await createUnacknowledgedHome();
+    const home = await createUnacknowledgedHome(server);
     await home.advanceBy(COMMAND_TIMEOUT_MS);
     await home.bridge.disconnect();
 
@@ -86,7 +78,7 @@ describe('sending', () => {
   });
 
   test('withdraws a pending frost command when the absence is cancelled between connections', async () => {
-    const home = await createUnacknowledgedHome();
+    const home = await createUnacknowledgedHome(server);
     await home.bridge.disconnect();
 
     await home.cancelAbsence(await home.getAbsence());
@@ -96,7 +88,7 @@ describe('sending', () => {
   });
 
   test('stops counting the devices of a removed bridge', async () => {
-    const home = await createUnacknowledgedHome();
+    const home = await createUnacknowledgedHome(server);
 
     await home.api.delete(`/bridges/${home.bridge.bridgeId}`);
     await home.settlePlanning();
@@ -106,81 +98,9 @@ describe('sending', () => {
   });
 });
 
-describe('sending between planning runs', () => {
-  /** The bridge has 5 of 13 commands, and the site gets no more planning runs. */
-  async function createSuspendedHome(absence) {
-    const home = await createUnacknowledgedHome(buildRadiators(13), absence);
-    // A run that is still in progress would end the suspension.
-    await server.runJobs();
-    await suspendPlanning(server.pool, home.siteId, home.getTime(23));
-    return home;
-  }
-
-  async function acknowledgeCommands({ bridge }, commandCount) {
-    for (let index = 0; index < commandCount; index += 1) {
-      await bridge.sendAcknowledgement(bridge.listPayloads('command')[index]);
-      await bridge.flushEvents();
-    }
-  }
-
-  test('sends the next 5 settings when the bridge has answered 5', async () => {
-    const home = await createSuspendedHome();
-
-    await acknowledgeCommands(home, 5);
-
-    assert.equal(home.listCommands().length, 10);
-  });
-
-  test('sends each setting once', async () => {
-    const home = await createSuspendedHome();
-
-    await acknowledgeCommands(home, 13);
-
-    assert.equal(home.listCommands().length, 13);
-  });
-
-  test('sends nothing after a device came back online, since it may have changed', async () => {
-    const home = await createSuspendedHome();
-    await home.setDeviceOnline('radiator9', false);
-    await home.setDeviceOnline('radiator9', true);
-
-    await acknowledgeCommands(home, 5);
-
-    assert.equal(home.listCommands().length, 5);
-  });
-
-  test('sends nothing while a command is pending', async () => {
-    const home = await createSuspendedHome();
-
-    await acknowledgeCommands(home, 4);
-
-    assert.equal(home.listCommands().length, 5);
-  });
-
-  test('sends no frost protection after returnAt', async () => {
-    const home = await createSuspendedHome({ returnHours: SECOND_MS / HOUR_MS });
-    await server.advanceClock(SECOND_MS);
-
-    await acknowledgeCommands(home, 5);
-
-    assert.equal(home.listCommands().length, 5);
-  });
-
-  test('sends nothing after a reconnection, since the bridge may have run its plan', async () => {
-    const home = await createSuspendedHome();
-    await home.bridge.disconnect();
-    await home.reconnectBridge();
-
-    await acknowledgeCommands(home, 5);
-
-    // The reconnection delivers the 5 pending commands again.
-    assert.equal(new Set(home.listCommands()).size, 5);
-  });
-});
-
 describe('confirmation', () => {
   test('lists an unconfirmed device as a problem from the start', async () => {
-    const home = await createUnacknowledgedHome();
+    const home = await createUnacknowledgedHome(server);
 
     await advancePastFirstRetry(home);
 
@@ -188,7 +108,7 @@ describe('confirmation', () => {
   });
 
   test('takes a matching state that arrives after the timeout', async () => {
-    const home = await createUnacknowledgedHome();
+    const home = await createUnacknowledgedHome(server);
     await home.advanceBy(COMMAND_TIMEOUT_MS);
 
     await home.reportReadings('radiator', { mode: 'frostProtection' });
@@ -197,7 +117,7 @@ describe('confirmation', () => {
   });
 
   test('takes a later state that repeats a matching value', async () => {
-    const home = await createUnacknowledgedHome([
+    const home = await createUnacknowledgedHome(server, [
       { kind: 'ventilation', readings: { fanSpeed: 0 } },
     ]);
     await home.advanceBy(SECOND_MS);
@@ -208,13 +128,15 @@ describe('confirmation', () => {
   });
 
   test('does not take a matching state from before the start', async () => {
-    const home = await createUnacknowledgedHome([{ readings: { mode: 'frostProtection' } }]);
+    const home = await createUnacknowledgedHome(server, [
+      { readings: { mode: 'frostProtection' } },
+    ]);
 
     assert.equal((await home.getAbsence()).confirmedDeviceCount, 0);
   });
 
   test('does not take a matching state while only an older command has reached the device', async () => {
-    const home = await createUnacknowledgedHome();
+    const home = await createUnacknowledgedHome(server);
     await home.cancelAbsence(await home.getAbsence());
     const { id } = home.bridge.listPayloads('command').at(-1);
     await home.bridge.sendMessage('commandResult', { id, status: 'failed' });
@@ -248,7 +170,7 @@ describe("a user's command", () => {
   });
 
   test('ends the retries of the absence setting', async () => {
-    const home = await createUnacknowledgedHome();
+    const home = await createUnacknowledgedHome(server);
 
     await home.setModeFromApp('radiator', 'eco');
     await advancePastFirstRetry(home);
@@ -298,7 +220,7 @@ describe("a user's command", () => {
   });
 
   test('holds when the device applies it after the timeout', async () => {
-    const home = await createUnacknowledgedHome();
+    const home = await createUnacknowledgedHome(server);
     await home.setModeFromApp('radiator', 'eco');
     await home.advanceBy(COMMAND_TIMEOUT_MS);
 
@@ -309,7 +231,7 @@ describe("a user's command", () => {
   });
 
   test('holds when the connection dropped before its acknowledgement', async () => {
-    const home = await createUnacknowledgedHome();
+    const home = await createUnacknowledgedHome(server);
     await home.setModeFromApp('radiator', 'eco');
     await home.bridge.disconnect();
     home.setModeUnreported('radiator', 'eco');
@@ -322,7 +244,7 @@ describe("a user's command", () => {
   });
 
   test('that was lost does not undo a later change by hand', async () => {
-    const home = await createUnacknowledgedHome();
+    const home = await createUnacknowledgedHome(server);
     await home.setModeFromApp('radiator', 'off');
     await home.advanceBy(COMMAND_TIMEOUT_MS);
 

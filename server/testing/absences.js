@@ -7,6 +7,18 @@ export async function createAbsentHome(server, devices) {
   return home;
 }
 
+export function buildRadiators(count) {
+  return Array.from({ length: count }, (_, index) => ({ localId: `radiator${index}` }));
+}
+
+/** Like `createAbsentHome`, with a bridge that answers no command. */
+export async function createUnacknowledgedHome(server, devices, absence) {
+  const home = await createPlanningHome(server, devices);
+  home.bridge.isAcknowledging = false;
+  await home.createAbsence(absence);
+  return home;
+}
+
 export async function listPriorValues(home) {
   return Object.values((await home.getAbsence()).priorModes);
 }
