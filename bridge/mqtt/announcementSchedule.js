@@ -13,7 +13,7 @@ function listRefetchSteps({ connection, router }, discoveryPrefix) {
     ...listConfigFilterBatches(discoveryPrefix).map(
       (filters) => () => connection.fetchRetainedMessages(filters),
     ),
-    () => router.subscribeAllTopics(),
+    () => router.subscribeSilentTopics(),
   ];
 }
 

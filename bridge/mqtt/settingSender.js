@@ -18,8 +18,8 @@ function createMessages({ channels }, writes) {
  * Zigbee2MQTT handles commands concurrently, so a preset that writes a setpoint of its own can still
  * replace the one sent after it. Few hvac modes do that, so only frost protection allows for it.
  */
-function isSetpointResendNeeded(writes, value) {
-  const channelNames = value === 'frostProtection' ? ['preset', 'mode'] : ['preset'];
+function canReplaceSetpoint(writes, settingValue) {
+  const channelNames = settingValue === 'frostProtection' ? ['preset', 'mode'] : ['preset'];
   return writes.some(({ channel }) => channelNames.includes(channel));
 }
 
@@ -59,7 +59,7 @@ export class SettingSender {
     if (plan.isConfirmed(device.getState().values)) {
       device.confirmHeldValues();
     } else if (await this.#waitForConfirmation(device, plan)) {
-      if (isSetpointResendNeeded(plan.writes, value)) this.#resendSetpoint(device, plan.writes);
+      if (canReplaceSetpoint(plan.writes, value)) this.#resendSetpoint(device, plan.writes);
     } else {
       throw createSettingError('unconfirmed', `${localId} did not report ${field} ${value}`);
     }

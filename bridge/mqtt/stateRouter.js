@@ -10,7 +10,7 @@ const MAX_MESSAGES_PER_WINDOW = 20;
  */
 export class StateRouter {
   #connection;
-  /** `{ devices, lastMessage }` by topic. */
+  /** `{ devices, lastMessage, isSilent }` by topic. `isSilent` concerns this connection. */
   #routes = new Map();
   /** The message count of the current window, by topic. */
   #messageCounts = new Map();
@@ -21,9 +21,17 @@ export class StateRouter {
     this.#connection = connection;
   }
 
-  /** Also makes the broker send each topic's retained message again. */
+  /** For a new connection. */
   subscribeAllTopics() {
-    for (const topic of this.#routes.keys()) this.#connection.subscribeTopics([topic]);
+    for (const route of this.#routes.values()) route.isSilent = true;
+    this.subscribeSilentTopics();
+  }
+
+  /** Fetches retained messages. That of a topic which has delivered could undo a newer state. */
+  subscribeSilentTopics() {
+    for (const [topic, { isSilent }] of this.#routes) {
+      if (isSilent) this.#connection.subscribeTopics([topic]);
+    }
   }
 
   /**
@@ -44,6 +52,7 @@ export class StateRouter {
     const route = this.#routes.get(message.topic);
     if (!route || message.payload.length > MAX_STATE_BYTES) return;
     route.lastMessage = message;
+    route.isSilent = false;
 
     const messageCount = (this.#messageCounts.get(message.topic) ?? 0) + 1;
     this.#messageCounts.set(message.topic, messageCount);
@@ -58,7 +67,11 @@ export class StateRouter {
 
   /** The broker sends a retained message once, so a later device gets it from here. */
   #addRoute(topic, device) {
-    const route = this.#routes.get(topic) ?? { devices: new Set(), lastMessage: null };
+    const route = this.#routes.get(topic) ?? {
+      devices: new Set(),
+      lastMessage: null,
+      isSilent: true,
+    };
     this.#routes.set(topic, route);
     route.devices.add(device);
     if (route.lastMessage) {

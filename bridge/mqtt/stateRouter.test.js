@@ -39,3 +39,16 @@ describe('StateRouter during a flood', () => {
     assert.equal(payloads.at(-1), 'heat');
   });
 });
+
+test('subscribeSilentTopics leaves out a topic that has delivered a message', (context) => {
+  const subscribeTopics = context.mock.fn();
+  const router = new StateRouter({ subscribeTopics });
+  router.updateRoutes({ listTopics: () => ['live', 'silent'], receiveMessage() {} }, []);
+  router.routeMessage({ topic: 'live', payload: '21' });
+  subscribeTopics.mock.resetCalls();
+
+  router.subscribeSilentTopics();
+
+  const topics = subscribeTopics.mock.calls.flatMap((call) => call.arguments[0]);
+  assert.deepEqual(topics, ['silent']);
+});

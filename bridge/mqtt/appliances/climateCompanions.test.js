@@ -69,6 +69,14 @@ describe('a schedule select', () => {
     ]);
   });
 
+  test('does not hide that the unit is cooling', () => {
+    const thermostat = createScheduledThermostat({ ...SELECT_CONTROL, modes: ['heat', 'cool'] });
+
+    thermostat.reportState({ mode: 'cool' });
+
+    assert.equal(thermostat.readings.mode, 'cool');
+  });
+
   test('is left alone until it has reported', () => {
     const thermostat = createScheduledThermostat({ ...SELECT_CONTROL, schedulePayload: 'None' });
 

@@ -109,6 +109,10 @@ export function readMode(appliance, state) {
 
   const storedMode = isStoredModeActive(appliance, state) ? memory.mode : null;
   const presetMode = getPresetMode(values.preset);
+  // Read as auto, a cooling unit would count as heating in an absence or a schedule.
+  if (appliance.channels.preset.isScheduleControl && hvacMode === 'cool') {
+    return presetMode === 'auto' && memory.mode === 'auto' ? 'auto' : 'cool';
+  }
   if (isPermanentPreset(appliance.presets, values.preset)) {
     // The preset could not be left, so the mode that the bridge set takes precedence over it.
     if (storedMode === 'frostProtection') return storedMode;

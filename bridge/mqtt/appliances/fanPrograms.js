@@ -46,11 +46,13 @@ export function selectFanProgram(appliance, { values, memory }, speed) {
 /**
  * @returns {import('./writes.js').Write[]} The write that resumes the program that ran at `speed`.
  *   An automatic program is resumed only by the mode `auto`, because it does not hold a speed.
+ *   A boost is meant to end, and is not resumed.
  */
 export function listProgramWrites({ autoPresets }, { fanProgram }, speed) {
   if (speed === 0 || fanProgram?.speed !== speed) return [];
   const { preset } = fanProgram;
-  return autoPresets.includes(preset) ? [] : [{ channel: 'mode', value: preset }];
+  if (autoPresets.includes(preset) || findOption([preset], ['boost'])) return [];
+  return [{ channel: 'mode', value: preset }];
 }
 
 function readMode(appliance, { values }) {

@@ -20,9 +20,9 @@ const AIR_QUALITY_CLASSES = { co2ppm: 'carbon_dioxide', pm25: 'pm25', aqi: 'aqi'
 const NON_ROOM_PATTERNS = [
   /outdoor|outside|\bsoil/,
   // Ducts, pipes and tanks.
-  /supply|exhaust|fresh|flue|flow|return|water|cylinder|tank|pool/,
+  /supply|exhaust|fresh|flue|flow|return|water|cylinder|tank|\bpool(?! (room|house))/,
   // Heat generators.
-  /collector|heat ?source|boiler(?! room)/,
+  /collector|heat ?source|boiler(?! (room|house|cupboard))/,
   // Computed values.
   /dew ?point|humidex|heat index|wind ?chill|apparent|target|set ?point/,
   // Electronics.

@@ -33,6 +33,12 @@ describe('a device without a comfort control', () => {
     });
   }
 
+  for (const name of ['Pool house', 'Boiler cupboard', 'Liverpool suite']) {
+    test(`is a room sensor when it is named ${name}`, () => {
+      assert.equal(createTestAppliances(createThermometerConfigs({ name })).length, 1);
+    });
+  }
+
   test('is a room sensor when it has a light and measures humidity', () => {
     const sensor = createTestAppliance({
       ...createThermometerConfigs(),

@@ -157,6 +157,16 @@ describe('a fan in a program with a speed', () => {
     assert.deepEqual(fan.sendSetting('fanSpeed', '2'), ['speed=47', 'preset=Holiday']);
   });
 
+  test('does not return to a boost', () => {
+    const fan = createFan(
+      { preset_modes: ['Boost'] },
+      { power: 'ON', speed: 100, preset: 'Boost' },
+    );
+    fan.applySetting('fanSpeed', '0');
+
+    assert.deepEqual(fan.sendSetting('fanSpeed', '4'), ['power=ON', 'speed=100']);
+  });
+
   test('takes any other speed without the program', () => {
     assert.deepEqual(createStoppedFan().sendSetting('fanSpeed', '4'), ['power=ON', 'speed=100']);
   });
