@@ -63,11 +63,14 @@ describe('Indoor air', () => {
   });
 
   it('draws no sparkline for a new sensor', async () => {
-    openApp(server, await createVentilatedHome(30));
+    // The Indoor air screen shows when the history that both screens share has loaded.
+    await openIndoorAir(await createVentilatedHome(30));
+    await screen.findByText(/^Worst 30 at/);
 
+    await pressButton('Back');
     await findButton('Indoor air');
 
-    expect(screen.queryByLabelText(/^Worst index/)).not.toBeOnTheScreen();
+    expect(screen.queryByLabelText(/^Worst index in the last/)).not.toBeOnTheScreen();
   });
 
   it("keeps a short peak as the worst moment, in the site's time zone", async () => {
