@@ -53,6 +53,16 @@ describe('a valve that returns to its mode but not to its setpoint', () => {
     assert.deepEqual(home.listCommands(), ['valve frostProtection', 'valve heat', 'valve 21']);
   });
 
+  test('is not sent the setpoint again while that command is pending', async () => {
+    const home = await createColdReturnedHome();
+    home.bridge.isAcknowledging = false;
+    await home.advanceBy(FIRST_RETRY_DELAY_MS);
+
+    await home.reportReadings('valve', { setpointC: 11 });
+
+    assert.deepEqual(home.listCommands().slice(2), ['valve 21']);
+  });
+
   test('is confirmed when it acknowledges the setpoint', async () => {
     const home = await createColdReturnedHome();
 

@@ -6,7 +6,9 @@ export const MAX_PENDING_COMMAND_COUNT = 5;
 
 /** Sending at once supersedes the outdated command, which a reconnection would deliver. */
 function hasOutdatedCommand({ command, value, setpointC }) {
-  return command !== null && command.value !== value && Number(command.value) !== setpointC;
+  if (command === null) return false;
+  // A return may have sent its setpoint after its mode.
+  return command.value !== value && Number(command.value) !== setpointC;
 }
 
 function isAttemptDue(desired, now) {

@@ -29,7 +29,11 @@ export function listBridgePlans(database, siteIds) {
   );
 }
 
-/** @returns {Promise<boolean>} Whether planning has handled every reconnection and deadline. */
+/**
+ * The two `sync_count` columns are equal once a run has seen the bridge's latest synchronisation.
+ *
+ * @returns {Promise<boolean>} Whether planning has handled every reconnection and deadline.
+ */
 export async function isPlanningUpToDate(database, { bridgeId, connectionNumber }, now) {
   const plan = await queryRow(
     database,

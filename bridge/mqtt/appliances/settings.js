@@ -97,6 +97,7 @@ function listWrites(appliance, state, mode) {
 }
 
 function planMode(appliance, state, mode) {
+  // A mode that is not offered, such as a tank's holiday program, can still be restored.
   if (!appliance.modes.includes(mode) && !findSnapshot(state.memory, mode)) return null;
   const setpoints = addCurrentSetpoint(appliance, state);
   const writes = listWrites(appliance, { ...state, memory: { ...state.memory, setpoints } }, mode);
